@@ -1,0 +1,29 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'd3-[^/]*',
+];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+    },
+    {
+      displayName: 'views',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      transformIgnorePatterns: [
+        `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+      ],
+    },
+  ],
+};

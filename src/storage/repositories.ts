@@ -1,0 +1,125 @@
+import type {
+  AiPreset,
+  AiProvider,
+  ChordMapping,
+  ClipEntry,
+  DailyStat,
+  LayoutId,
+  LayoutKey,
+  LearnedAssociation,
+  LearnedWord,
+  Scheme,
+  SchemeOptions,
+  TranslationModel,
+  UserPhrase,
+} from './models';
+import type { SettingsStore } from './settings';
+
+// Every method is synchronous. A write that fails throws and changes nothing, except the batched writes of
+// `LearningRepository` and `StatisticsRepository`, which never throw. In the keyboard, reads never throw either:
+// they return a fresh install's values when the shared database is unusable.
+
+export interface SchemeRepository {
+  /** Built-in schemes first, then imported ones by import time. */
+  listSchemes(): Scheme[];
+  updateScheme(id: string, options: Partial<SchemeOptions>): void;
+  /** Adds all of `schemes` in one transaction. */
+  addSchemes(schemes: readonly Scheme[]): void;
+  deleteScheme(id: string): void;
+}
+
+export interface LayoutRepository {
+  getCustomKeys(layoutId: LayoutId): LayoutKey[];
+  /** An empty `keys` resets the layout. */
+  saveCustomKeys(layoutId: LayoutId, keys: readonly LayoutKey[]): void;
+}
+
+export interface ChordMappingRepository {
+  listMappings(chordSchemeId: string): ChordMapping[];
+  saveMapping(mapping: ChordMapping): void;
+  deleteMapping(id: string): void;
+}
+
+export interface UserPhraseRepository {
+  /** Ordered by code. */
+  listPhrases(): UserPhrase[];
+  savePhrase(phrase: UserPhrase): void;
+  deletePhrase(id: string): void;
+}
+
+export interface WordUse extends Pick<
+  LearnedWord,
+  'codeSpace' | 'code' | 'text'
+> {
+  /** True when the user preferred this word to the first candidate. */
+  isSelected: boolean;
+}
+
+/** Reads include the writes that have not been flushed yet. */
+export interface LearningRepository {
+  /** Most recently used first. */
+  listRecentWords(codeSpace: string, limit: number): LearnedWord[];
+  /** Words with exactly this code. Indexed, so that an engine may call it on the key path. */
+  findWords(codeSpace: string, code: string): LearnedWord[];
+  /** Most recently used first. */
+  listRecentAssociations(limit: number): LearnedAssociation[];
+  /** By count, ties by most recent use. */
+  findAssociations(previous: string, limit: number): LearnedAssociation[];
+  recordWord(use: WordUse): void;
+  recordAssociation(previous: string, next: string): void;
+  /** Forgets `text` in every code space, and every association that holds it. */
+  forgetWord(text: string): void;
+}
+
+export interface StatisticsRepository {
+  /** Adds to today's count. */
+  recordCharacters(schemeId: string, characterCount: number): void;
+  /** Days that have counts, oldest first. */
+  listDailyStats(): DailyStat[];
+}
+
+export type AddClipResult = 'added' | 'duplicate' | 'tooLong' | 'empty';
+
+export interface ClipboardRepository {
+  /** Newest first. */
+  listEntries(): ClipEntry[];
+  addEntry(text: string): AddClipResult;
+  deleteEntry(id: string): void;
+  clearEntries(): void;
+}
+
+export interface AiRepository {
+  getProvider(): AiProvider | null;
+  saveProvider(provider: AiProvider): void;
+  deleteProvider(): void;
+  /** A fresh install holds the starter presets. */
+  listPresets(): AiPreset[];
+  savePreset(preset: AiPreset): void;
+  deletePreset(id: string): void;
+}
+
+export interface TranslationModelRepository {
+  listModels(): TranslationModel[];
+  saveModel(model: TranslationModel): void;
+}
+
+export interface Repositories {
+  settings: SettingsStore;
+  schemes: SchemeRepository;
+  layouts: LayoutRepository;
+  chordMappings: ChordMappingRepository;
+  userPhrases: UserPhraseRepository;
+  learning: LearningRepository;
+  statistics: StatisticsRepository;
+  clipboard: ClipboardRepository;
+  ai: AiRepository;
+  translationModels: TranslationModelRepository;
+}
+
+/** The keyboard's storage. Its repositories keep their identity across `open` and `close`. */
+export interface KeyboardStorage extends Repositories {
+  /** Reloads the settings and opens the databases. Never throws. */
+  open(options: { hasFullAccess: boolean }): void;
+  /** Flushes the pending writes, cancels the flush timer and closes the databases. Never throws. */
+  close(): void;
+}
