@@ -26,6 +26,17 @@ export interface CompositionState {
   spellingChoices: readonly string[];
 }
 
+export const EMPTY_COMPOSITION: CompositionState = {
+  selectedText: '',
+  keyLabels: [],
+  caretIndex: 0,
+  candidateKind: 'none',
+  candidates: [],
+  hasMoreCandidates: false,
+  highlightedIndex: -1,
+  spellingChoices: [],
+};
+
 export type ShiftState = 'off' | 'once' | 'locked';
 
 /** `confirm` inserts the raw composition, `endBlock` ends a Buffer block, `endSearch` leaves the emoji search. */

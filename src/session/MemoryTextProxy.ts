@@ -1,0 +1,114 @@
+import type { Unsubscribe } from '../services/Store';
+import type {
+  FieldTraits,
+  TextContext,
+  TextProxy,
+  TextProxyEvent,
+} from '../services/TextProxy';
+import { getLastGrapheme } from '../text/graphemes';
+
+export const PLAIN_FIELD_TRAITS: FieldTraits = {
+  kind: 'text',
+  returnKey: 'newline',
+  capitalization: 'sentences',
+  isSecure: false,
+  allowsLearning: true,
+  allowsCorrection: true,
+};
+
+/** A text field in memory, for the live preview and the emoji search. */
+export class MemoryTextProxy implements TextProxy {
+  /** How many times the field's action, such as Send, was triggered. */
+  actionCount = 0;
+  private context: TextContext = { before: '', selected: '', after: '' };
+  private traits: FieldTraits;
+  private readonly listeners = new Set<(event: TextProxyEvent) => void>();
+
+  constructor(traits: Partial<FieldTraits> = {}) {
+    this.traits = { ...PLAIN_FIELD_TRAITS, ...traits };
+  }
+
+  insertText(text: string): void {
+    this.context = {
+      ...this.context,
+      before: this.context.before + text,
+      selected: '',
+    };
+  }
+
+  deleteBackward(): void {
+    const { before, selected, after } = this.context;
+    const deletedLength = selected === '' ? getLastGrapheme(before).length : 0;
+    this.context = {
+      before: before.slice(0, before.length - deletedLength),
+      selected: '',
+      after,
+    };
+  }
+
+  moveCaret(offset: number): void {
+    const { before, selected } = this.context;
+    const caretIndex = Math.max(
+      0,
+      before.length + (offset > 0 ? selected.length : 0) + offset,
+    );
+    this.selectRange(this.getText(), caretIndex, caretIndex);
+  }
+
+  performReturn(): void {
+    if (this.traits.returnKey === 'newline') {
+      this.insertText('\n');
+    } else {
+      this.actionCount += 1;
+    }
+  }
+
+  getContext(): TextContext {
+    return this.context;
+  }
+
+  getTraits(): FieldTraits {
+    return this.traits;
+  }
+
+  subscribe(listener: (event: TextProxyEvent) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  getText(): string {
+    const { before, selected, after } = this.context;
+    return before + selected + after;
+  }
+
+  /** An edit by the field's owner. */
+  setText(
+    text: string,
+    selectionStart = text.length,
+    selectionEnd = selectionStart,
+  ): void {
+    this.selectRange(text, selectionStart, selectionEnd);
+    this.listeners.forEach(listener => listener('textChange'));
+  }
+
+  /** Replaces this field by another one. */
+  focusField(traits: Partial<FieldTraits> = {}, text = ''): void {
+    this.traits = { ...PLAIN_FIELD_TRAITS, ...traits };
+    this.selectRange(text, text.length, text.length);
+    this.listeners.forEach(listener => listener('fieldChange'));
+  }
+
+  private selectRange(
+    text: string,
+    startIndex: number,
+    endIndex: number,
+  ): void {
+    this.context = {
+      before: text.slice(0, startIndex),
+      selected: text.slice(startIndex, endIndex),
+      after: text.slice(endIndex),
+    };
+  }
+}
