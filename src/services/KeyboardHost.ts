@@ -19,6 +19,8 @@ export interface HostState extends Environment {
 export interface KeyboardHost extends ReadableStore<HostState> {
   /** Sets the keyboard's height in points, excluding the system's bottom inset. */
   setHeight(height: number): void;
+  /** Fills the system insets around the keys, such as Android's navigation bar. `color` is `#RRGGBB`. */
+  setBackgroundColor(color: string): void;
   /** Reports the first rendered frame, so that the host removes its fallback keys. */
   notifyReady(): void;
   switchToNextKeyboard(): void;
