@@ -1,0 +1,94 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useColors } from '../hooks/useColors';
+import { RADIUS, SPACING } from '../styles/metrics';
+import { Icon, type IconName } from './Icon';
+import { InSheetContext } from './Sheet';
+
+export type Focusable = Pick<TextInput, 'focus'>;
+
+interface InputBoxProps extends TextInputProps {
+  icon?: IconName;
+  trailing?: ReactNode;
+  hasError?: boolean;
+  /** True when the box lies on the page instead of a card. */
+  isOnPage?: boolean;
+  inputRef?(input: Focusable | null | undefined): void;
+}
+
+/** The frame and text style that every text input shares. */
+export function InputBox({
+  icon,
+  trailing,
+  hasError = false,
+  isOnPage = false,
+  inputRef,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet moves above the system keyboard only for its own input component.
+  const Input = useContext(InSheetContext) ? BottomSheetTextInput : TextInput;
+  const backgroundColor = isOnPage ? colors.card : colors.controlFill;
+  const focusColor = isFocused ? colors.primaryText : backgroundColor;
+  return (
+    <View
+      style={[
+        styles.box,
+        {
+          backgroundColor,
+          borderColor: hasError ? colors.errorText : focusColor,
+        },
+      ]}
+    >
+      {icon && <Icon name={icon} size={18} color={colors.secondaryText} />}
+      <Input
+        placeholderTextColor={colors.secondaryText}
+        {...inputProps}
+        ref={inputRef}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: colors.text },
+          style,
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.md,
+    borderWidth: 1.5,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 44,
+    paddingLeft: 0,
+    paddingRight: SPACING.md,
+    paddingVertical: 10,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
+});

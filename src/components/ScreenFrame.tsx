@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useColors } from '../hooks/useColors';
+import {
+  useBottomInset,
+  useListContentStyle,
+} from '../hooks/useListContentStyle';
+import { MAX_CONTENT_WIDTH, SPACING } from '../styles/metrics';
+
+export interface ScreenContentProps {
+  /** False when the children hold their own list. */
+  isScrollable?: boolean;
+  /** Pinned below the content. */
+  footer?: ReactNode;
+  /** The live keyboard: pinned below the content, or beside it in landscape. */
+  preview?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScreenFrame({
+  header,
+  isScrollable = true,
+  footer,
+  preview,
+  children,
+}: ScreenContentProps & { header: ReactNode }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const contentStyle = useListContentStyle();
+  const pinnedStyle = { paddingBottom: Math.max(useBottomInset(), SPACING.sm) };
+  const isSplit = Boolean(preview) && frame.width > frame.height;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <View
+        style={[
+          styles.column,
+          !isSplit && {
+            maxWidth: MAX_CONTENT_WIDTH + insets.left + insets.right,
+          },
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {header}
+        <View style={[styles.fill, isSplit && styles.split]}>
+          <View style={styles.fill}>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[contentStyle, styles.content]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer ? (
+              <View style={[styles.footer, pinnedStyle]}>{footer}</View>
+            ) : null}
+          </View>
+          {preview ? (
+            <View style={[styles.preview, isSplit && styles.fill, pinnedStyle]}>
+              {preview}
+            </View>
+          ) : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  split: { flexDirection: 'row' },
+  content: { gap: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+  },
+  preview: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+});

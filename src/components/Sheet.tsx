@@ -1,0 +1,166 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useAppServices } from '../hooks/useAppRuntime';
+import { useColors } from '../hooks/useColors';
+import { useStrings } from '../hooks/useStrings';
+import { commonStrings } from '../localization/commonStrings';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../styles/metrics';
+import { AppText } from './AppText';
+import { useDiscardConfirmation } from './ConfirmationProvider';
+import { IconButton } from './IconButton';
+
+export const InSheetContext = createContext(false);
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** When true, the sheet asks before it closes and cannot be dragged away. */
+  hasUnsavedChanges?: boolean;
+  onClose(): void;
+  /** Rendered in a portal, outside the screen's route and contexts. */
+  children: ReactNode;
+}
+
+export function Sheet({
+  isOpen,
+  title,
+  hasUnsavedChanges = false,
+  onClose,
+  children,
+}: SheetProps) {
+  const colors = useColors();
+  const strings = useStrings(commonStrings);
+  const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const { platform } = useAppServices();
+  const confirmDiscard = useDiscardConfirmation();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+
+  const requestClose = async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      onClose();
+    }
+  };
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresented.current) {
+      Keyboard.dismiss();
+      modalRef.current?.dismiss();
+    }
+    isPresented.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || platform !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        requestClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  });
+
+  const handleDismiss = () => {
+    // Still presented means that a gesture, not `isOpen`, dismissed the sheet.
+    if (isPresented.current) {
+      isPresented.current = false;
+      onClose();
+    }
+  };
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
+      />
+    ),
+    [hasUnsavedChanges],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={title}
+      accessibilityRole="none"
+      topInset={insets.top + SPACING.sm}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
+      handleIndicatorStyle={{ backgroundColor: colors.switchTrack }}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              tone="secondary"
+              label={strings.close}
+              onPress={requestClose}
+            />
+          </View>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    borderRadius: 0,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { defineStrings } from './defineStrings';
+
+export const componentStrings = defineStrings({
+  en: {
+    saveFailed: 'Couldn’t save. Check your free storage and try again.',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'They haven’t been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+    clearSearch: 'Clear search',
+    showSecret: 'Show',
+    hideSecret: 'Hide',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    reorder: (name: string) => `Reorder ${name}`,
+  },
+  'zh-Hans': {
+    saveFailed: '保存失败，请检查剩余存储空间后重试。',
+    discardTitle: '放弃修改？',
+    discardMessage: '你的修改还没有保存。',
+    discard: '放弃',
+    keepEditing: '继续编辑',
+    clearSearch: '清除搜索',
+    showSecret: '显示',
+    hideSecret: '隐藏',
+    moveUp: '上移',
+    moveDown: '下移',
+    reorder: name => `调整“${name}”的顺序`,
+  },
+  'zh-Hant': {
+    saveFailed: '無法儲存，請檢查剩餘的儲存空間後再試一次。',
+    discardTitle: '要捨棄變更嗎？',
+    discardMessage: '你的變更尚未儲存。',
+    discard: '捨棄',
+    keepEditing: '繼續編輯',
+    clearSearch: '清除搜尋',
+    showSecret: '顯示',
+    hideSecret: '隱藏',
+    moveUp: '上移',
+    moveDown: '下移',
+    reorder: name => `調整「${name}」的順序`,
+  },
+});
