@@ -42,11 +42,14 @@ export class Composer {
     return this.decoding !== null;
   }
 
+  getKeysBeforeCaret(): string {
+    return this.sequence
+      .getRemainingKeys()
+      .slice(0, this.sequence.getCaretIndex());
+  }
+
   acceptsKey(key: string): boolean {
-    return this.engine.acceptsKey(
-      key,
-      this.sequence.getRemainingKeys().slice(0, this.sequence.getCaretIndex()),
-    );
+    return this.engine.acceptsKey(key, this.getKeysBeforeCaret());
   }
 
   typeKey(key: string, touchOffset: TouchOffset | null): void {

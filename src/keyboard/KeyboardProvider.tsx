@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { EnvironmentProvider } from '../hooks/useEnvironment';
+import {
+  KeyboardRuntimeContext,
+  type KeyboardRuntime,
+} from './KeyboardRuntime';
+
+interface KeyboardProviderProps {
+  runtime: KeyboardRuntime;
+  children: ReactNode;
+}
+
+export function KeyboardProvider({ runtime, children }: KeyboardProviderProps) {
+  return (
+    <KeyboardRuntimeContext value={runtime}>
+      <EnvironmentProvider source={runtime.services.host}>
+        {children}
+      </EnvironmentProvider>
+    </KeyboardRuntimeContext>
+  );
+}
