@@ -27,7 +27,8 @@ export const FUZZY_PAIRS = [
 export type FuzzyPair = (typeof FUZZY_PAIRS)[number];
 
 /** A layout's id equals its kind. */
-export type LayoutId = 'standard' | 't9' | 'orthogonal';
+export const LAYOUT_IDS = ['standard', 't9', 'orthogonal'] as const;
+export type LayoutId = (typeof LAYOUT_IDS)[number];
 
 export interface ImportDetails {
   importedAt: number;

@@ -14,6 +14,7 @@ import type {
   UserPhrase,
 } from './models';
 import type { SettingsStore } from './settings';
+import type { UserData } from './userData';
 
 // Every method is synchronous. A write that fails throws and changes nothing, except the batched writes of
 // `LearningRepository` and `StatisticsRepository`, which never throw. In the keyboard, reads never throw either:
@@ -22,9 +23,11 @@ import type { SettingsStore } from './settings';
 export interface SchemeRepository {
   /** Built-in schemes first, then imported ones by import time. */
   listSchemes(): Scheme[];
+  /** Throws when no scheme would stay active. */
   updateScheme(id: string, options: Partial<SchemeOptions>): void;
   /** Adds all of `schemes` in one transaction. */
   addSchemes(schemes: readonly Scheme[]): void;
+  /** Also deletes the learned words of a dictionary that no other scheme uses. Keeps one scheme active. */
   deleteScheme(id: string): void;
 }
 
@@ -35,7 +38,9 @@ export interface LayoutRepository {
 }
 
 export interface ChordMappingRepository {
-  listMappings(chordSchemeId: string): ChordMapping[];
+  /** Without `chordSchemeId`, the mappings of every chord scheme. */
+  listMappings(chordSchemeId?: string): ChordMapping[];
+  /** Throws when another mapping of the same chord scheme has these keys. */
   saveMapping(mapping: ChordMapping): void;
   deleteMapping(id: string): void;
 }
@@ -43,6 +48,7 @@ export interface ChordMappingRepository {
 export interface UserPhraseRepository {
   /** Ordered by code. */
   listPhrases(): UserPhrase[];
+  /** Throws when another phrase has this code and text. */
   savePhrase(phrase: UserPhrase): void;
   deletePhrase(id: string): void;
 }
@@ -121,5 +127,33 @@ export interface KeyboardStorage extends Repositories {
   /** Reloads the settings and opens the databases. Never throws. */
   open(options: { hasFullAccess: boolean }): void;
   /** Flushes the pending writes, cancels the flush timer and closes the databases. Never throws. */
+  close(): void;
+}
+
+/** The learned words of the shared database, as the app lists and edits them. */
+export interface LearnedWordRepository {
+  /** Words whose text contains `searchText` or whose code starts with it, most recently used first. */
+  searchWords(
+    searchText: string,
+    page: { offset: number; limit: number },
+  ): LearnedWord[];
+  countWords(): number;
+  /** Records the word as if the user had selected it. */
+  addWord(word: Omit<WordUse, 'isSelected'>): void;
+  /** Like `forgetWord`. */
+  deleteWord(text: string): void;
+  /** Forgets every word and association, including those in the keyboard's private database. */
+  clearWords(): void;
+}
+
+/** The companion app's storage. Each read sees the keyboard's flushed writes, and a failure throws a `StorageError`. */
+export interface AppStorage extends Repositories {
+  learnedWords: LearnedWordRepository;
+  /** Picks up the choices that a keyboard with Full Access has made. */
+  reloadSettings(): void;
+  exportUserData(): UserData;
+  /** Replaces settings, scheme options and layouts, and merges the rest into what the device has. */
+  restoreUserData(data: UserData): void;
+  /** Closes the databases. The next use opens them again. */
   close(): void;
 }
