@@ -20,7 +20,12 @@ export class MemoryKeyboardHost
   extends Store<HostState>
   implements KeyboardHost
 {
-  readonly requests = new Store({ height: 0, isReady: false, switchCount: 0 });
+  readonly requests = new Store({
+    height: 0,
+    backgroundColor: 'transparent',
+    isReady: false,
+    switchCount: 0,
+  });
   private readonly memoryWarnings = new Store({ count: 0 });
 
   constructor(state: Partial<HostState> = {}) {
@@ -29,6 +34,10 @@ export class MemoryKeyboardHost
 
   setHeight(height: number): void {
     this.requests.setState({ height });
+  }
+
+  setBackgroundColor(backgroundColor: string): void {
+    this.requests.setState({ backgroundColor });
   }
 
   notifyReady(): void {

@@ -12,11 +12,15 @@ import { NextWordPredictor } from './NextWordPredictor';
 import type { TypingMode } from './TypingMode';
 import type { TypingOutput } from './TypingOutput';
 
+/** The part of the storage that typing uses. */
+interface SessionStorage extends Pick<Repositories, 'settings' | 'learning'> {
+  schemes: Pick<Repositories['schemes'], 'listSchemes'>;
+  userPhrases: Pick<Repositories['userPhrases'], 'listPhrases'>;
+  statistics: Pick<Repositories['statistics'], 'recordCharacters'>;
+}
+
 export interface TypingDependencies {
-  storage: Pick<
-    Repositories,
-    'settings' | 'schemes' | 'userPhrases' | 'learning' | 'statistics'
-  >;
+  storage: SessionStorage;
   lexicons: LexiconCatalog;
   directories: Directories;
   getEmojiVersion(): number;
