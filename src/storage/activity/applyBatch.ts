@@ -30,12 +30,7 @@ export function addLearnedRows<Row extends { lastUsed: number }>(
 /** Adds `batch` to `database` in one transaction. The tombstones of each side void the older rows of the other. */
 export function applyBatch(
   database: SqlDatabase,
-  {
-    tombstones = [],
-    learnedWords = [],
-    learnedAssociations = [],
-    dailyCounts = [],
-  }: Partial<ActivityBatch>,
+  { tombstones, learnedWords, learnedAssociations, dailyCounts }: ActivityBatch,
 ): void {
   database.transact(transaction => {
     const times = indexTombstones(listTombstones(transaction));

@@ -25,7 +25,7 @@ interface LearnedQuery<Row> {
   /** The clauses after FROM, without LIMIT. */
   clauses: string;
   parameters: SqlValue[];
-  compareRows(first: Row, second: Row): number;
+  compareRows(first: LearnedRow, second: LearnedRow): number;
   limit: number;
 }
 

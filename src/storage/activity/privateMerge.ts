@@ -88,12 +88,15 @@ function stageBatch(privateDatabase: SqlDatabase, id: string): ActivityBatch {
 
 /** Moves one batch from the private database to the shared one. */
 export function mergeNextBatch(databases: MergeDatabases): void {
+  const { sharedDatabase, privateDatabase } = databases;
+  // Throws before anything is staged for a database that cannot be written.
+  sharedDatabase.transact(() => {});
+  settleStagedBatch(databases);
+  const id = createId();
+  const batch = stageBatch(privateDatabase, id);
   try {
-    // With the shared lock taken first, nothing is staged for a database that cannot be written.
-    databases.sharedDatabase.transact(transaction => {
-      settleStagedBatch({ ...databases, sharedDatabase: transaction });
-      const id = createId();
-      applyBatch(transaction, stageBatch(databases.privateDatabase, id));
+    sharedDatabase.transact(transaction => {
+      applyBatch(transaction, batch);
       transaction.execute('DELETE FROM mergedBatches');
       transaction.execute('INSERT INTO mergedBatches (id) VALUES (?)', [id]);
     });
