@@ -30,3 +30,10 @@ export function prepareInsertion(
     trailingBreaks: source.slice(end),
   };
 }
+
+/** Replaces each line break by a visible mark of the same length, so that offsets stay valid. */
+export function markLineBreaks(text: string): string {
+  return text
+    .replace(/\r\n/g, '↵\u200B')
+    .replace(LINE_BREAK_RUN, run => '↵'.repeat(run.length));
+}

@@ -13,7 +13,6 @@ import {
   joinBlocks,
   type BlockOrigin,
   type BufferBlock,
-  type Caret,
   type Draft,
   type ResultOrigin,
 } from './blocks';
@@ -60,8 +59,18 @@ export class DraftEditor implements TextTarget {
     this.applyEdit(moveCaretBy(this.draft, graphemeCount));
   }
 
-  setCaret(caret: Caret): void {
-    this.applyEdit({ ...this.draft, caret });
+  /** Does nothing when the block is gone or `offset` is outside it. */
+  setCaret(blockId: string, offset: number): void {
+    const { blocks } = this.draft;
+    const blockIndex = blocks.findIndex(block => block.id === blockId);
+    if (blockIndex >= 0 && offset <= blocks[blockIndex].text.length) {
+      this.applyEdit({ ...this.draft, caret: { blockIndex, offset } });
+    }
+  }
+
+  moveCaretToEnd(): void {
+    const blockIndex = this.draft.blocks.length;
+    this.applyEdit({ ...this.draft, caret: { blockIndex, offset: null } });
   }
 
   /** Stops at the block's start, so that a correction never joins the words of two blocks. */

@@ -4,6 +4,7 @@ import { getPresetInstruction } from '../../localization/presetStrings';
 import type { HostState } from '../../services/KeyboardHost';
 import { Store, type ReadableStore } from '../../services/Store';
 import type { LanguagePair, Translator } from '../../services/Translator';
+import type { ClipEntry } from '../../storage/models';
 import type { Repositories } from '../../storage/repositories';
 import {
   getPairState,
@@ -87,6 +88,19 @@ export class BufferTools {
   openClipboard(): void {
     this.showPanel({ kind: 'clipboard' });
     this.clipboard.loadEntries();
+  }
+
+  /** Ignores a paste that the system delivers after the panel has closed. */
+  pasteText(text: string): void {
+    if (this.store.getState().panel?.kind === 'clipboard') {
+      this.clipboard.collectText(text);
+    }
+  }
+
+  addClip({ text }: ClipEntry): void {
+    if (this.buffer.editor.appendText(text, 'clipboard')) {
+      this.closePanel();
+    }
   }
 
   /** Runs `job` on the selected blocks, or shows the consent panel first. */

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { PRESSED_OPACITY } from '../../styles/keyboardMetrics';
+import { useKeyboardRuntime } from '../KeyboardRuntime';
+import {
+  BLOCK_HIT_SLOP,
+  BlockFace,
+  blockStyles,
+  useBlockLabel,
+  type BlockProps,
+} from './BlockFace';
+import { useBufferState, useToolState } from './useBuffer';
+
+/** While a tool waits, a tap adds this block to its input or takes it out. */
+export const SelectableBlock = memo((blockProps: BlockProps) => {
+  const { id } = blockProps.block;
+  const { editor } = useKeyboardRuntime().session.buffer;
+  const isSelected = useBufferState(state => state.selectedIds.has(id));
+  const isLocked = useToolState(state => state.status === 'waiting');
+  return (
+    <Pressable
+      testID="buffer-block"
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={useBlockLabel(blockProps)}
+      disabled={isLocked}
+      hitSlop={BLOCK_HIT_SLOP}
+      style={({ pressed }) => [blockStyles.target, pressed && styles.pressed]}
+      onPress={() => editor.toggleSelection(id)}
+    >
+      <BlockFace {...blockProps} caretOffset={null} isSelected={isSelected} />
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({ pressed: { opacity: PRESSED_OPACITY } });

@@ -1,0 +1,104 @@
+import { useEffect, useRef, useState } from 'react';
+import type { GestureResponderEvent, View, ViewProps } from 'react-native';
+import type { CancelTimer } from '../../services/Scheduler';
+import { useKeyboardRuntime } from '../KeyboardRuntime';
+import { useFeedback } from '../useFeedback';
+import {
+  getDistanceToFrame,
+  getTouchPoint,
+  measureFrame,
+  type Frame,
+} from './viewFrames';
+
+export const HOLD_DURATION_MS = 1000;
+const SLIDE_OFF_DISTANCE = 10;
+
+interface HoldGestureOptions {
+  isDisabled?: boolean;
+  onTap(): void;
+  onHold(): void;
+  /** The finger has lifted, or the system took the touch. */
+  onEnd?(): void;
+}
+
+interface Press {
+  frame?: Frame;
+  cancelTimer: CancelTimer;
+}
+
+/**
+ * A tap, or a hold of one second; sliding off cancels both. `Pressable` would turn a hold into a tap
+ * once the finger drifts. The Buffer neither collapses nor inserts on its timer during the touch.
+ */
+export function useHoldGesture(options: HoldGestureOptions) {
+  const { session, services } = useKeyboardRuntime();
+  const feedback = useFeedback();
+  const viewRef = useRef<View>(null);
+  const press = useRef<Press | null>(null);
+  const latestOptions = useRef(options);
+  const [isPressed, setPressed] = useState(false);
+
+  useEffect(() => {
+    latestOptions.current = options;
+  });
+  useEffect(
+    () => () => {
+      if (press.current !== null) {
+        press.current.cancelTimer();
+        session.buffer.setTouching(false);
+      }
+    },
+    [session],
+  );
+
+  function cancelPress() {
+    press.current?.cancelTimer();
+    press.current = null;
+    setPressed(false);
+  }
+
+  function startPress() {
+    const started: Press = {
+      cancelTimer: services.scheduler.startTimer(() => {
+        cancelPress();
+        feedback.playHaptic('success');
+        latestOptions.current.onHold();
+      }, HOLD_DURATION_MS),
+    };
+    press.current = started;
+    measureFrame(viewRef.current, frame => (started.frame = frame));
+    session.buffer.setTouching(true);
+    setPressed(true);
+  }
+
+  function handleMove(event: GestureResponderEvent) {
+    const frame = press.current?.frame;
+    const point = getTouchPoint(event);
+    if (frame && getDistanceToFrame(point, frame) > SLIDE_OFF_DISTANCE) {
+      cancelPress();
+    }
+  }
+
+  function endTouch() {
+    cancelPress();
+    session.buffer.setTouching(false);
+    options.onEnd?.();
+  }
+
+  function handleRelease() {
+    if (press.current !== null) {
+      feedback.playHaptic('key');
+      options.onTap();
+    }
+    endTouch();
+  }
+
+  const responderProps: ViewProps = {
+    onStartShouldSetResponder: () => !options.isDisabled,
+    onResponderGrant: startPress,
+    onResponderMove: handleMove,
+    onResponderRelease: handleRelease,
+    onResponderTerminate: endTouch,
+  };
+  return { viewRef, isPressed, responderProps };
+}
