@@ -2,7 +2,7 @@ import type { KeyboardRuntime } from '../../src/keyboard/KeyboardRuntime';
 import type { HttpRequest } from '../../src/services/HttpTransport';
 import type { AppServices } from '../../src/services/Services';
 import type { Store } from '../../src/services/Store';
-import type { AppStorage } from '../../src/storage/openAppStorage';
+import type { AppStorage } from '../../src/storage/repositories';
 import type { MemoryFileSystem } from '../standIns/MemoryFileSystem';
 import type { PreviewControls, SystemEvent } from './controls';
 

@@ -1,4 +1,4 @@
-import { isChordCode } from '../engine/chord/chordKeys';
+import { isChordCode } from '../engine/chord/chordOutput';
 import {
   SEPARATOR_KEY,
   type InputEngine,

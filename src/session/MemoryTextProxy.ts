@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../services/Store';
+import { Store, type Unsubscribe } from '../services/Store';
 import type {
   FieldTraits,
   TextContext,
@@ -20,7 +20,11 @@ export const PLAIN_FIELD_TRAITS: FieldTraits = {
 export class MemoryTextProxy implements TextProxy {
   /** How many times the field's action, such as Send, was triggered. */
   actionCount = 0;
-  private context: TextContext = { before: '', selected: '', after: '' };
+  readonly content = new Store<TextContext>({
+    before: '',
+    selected: '',
+    after: '',
+  });
   private traits: FieldTraits;
   private readonly listeners = new Set<(event: TextProxyEvent) => void>();
 
@@ -29,25 +33,24 @@ export class MemoryTextProxy implements TextProxy {
   }
 
   insertText(text: string): void {
-    this.context = {
-      ...this.context,
-      before: this.context.before + text,
+    this.content.setState({
+      before: this.getContext().before + text,
       selected: '',
-    };
+    });
   }
 
   deleteBackward(): void {
-    const { before, selected, after } = this.context;
+    const { before, selected, after } = this.getContext();
     const deletedLength = selected === '' ? getLastGrapheme(before).length : 0;
-    this.context = {
+    this.content.setState({
       before: before.slice(0, before.length - deletedLength),
       selected: '',
       after,
-    };
+    });
   }
 
   moveCaret(offset: number): void {
-    const { before, selected } = this.context;
+    const { before, selected } = this.getContext();
     const caretIndex = Math.max(
       0,
       before.length + (offset > 0 ? selected.length : 0) + offset,
@@ -64,7 +67,7 @@ export class MemoryTextProxy implements TextProxy {
   }
 
   getContext(): TextContext {
-    return this.context;
+    return this.content.getState();
   }
 
   getTraits(): FieldTraits {
@@ -79,7 +82,7 @@ export class MemoryTextProxy implements TextProxy {
   }
 
   getText(): string {
-    const { before, selected, after } = this.context;
+    const { before, selected, after } = this.getContext();
     return before + selected + after;
   }
 
@@ -105,10 +108,10 @@ export class MemoryTextProxy implements TextProxy {
     startIndex: number,
     endIndex: number,
   ): void {
-    this.context = {
+    this.content.setState({
       before: text.slice(0, startIndex),
       selected: text.slice(startIndex, endIndex),
       after: text.slice(endIndex),
-    };
+    });
   }
 }
