@@ -9,6 +9,7 @@ export const PANEL_RADIUS = 14;
 export const CONTROL_RADIUS = 11;
 export const PRESSED_OPACITY = 0.55;
 export const DISABLED_OPACITY = 0.4;
+export const POPUP_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.28)';
 
 export interface KeyboardMetrics {
   barHeight: number;
@@ -16,7 +17,6 @@ export interface KeyboardMetrics {
   keysHeight: number;
   /** The width of the keys, which is less than the keyboard's when one-handed. */
   keysWidth: number;
-  oneHandedSide: Settings['oneHandedSide'];
   columnGap: number;
   rowGap: number;
   keyRadius: number;
@@ -105,7 +105,6 @@ export function getKeyboardMetrics(input: MetricsInput): KeyboardMetrics {
   return {
     ...base,
     keysWidth,
-    oneHandedSide,
     keysHeight: Math.round(base.keysHeight * HEIGHT_SCALES[keyboardHeight]),
   };
 }

@@ -20,7 +20,8 @@ export type KeyType =
 export type PageId = 'letters' | 'numbers' | 'numberPad';
 
 /** A condition under which a key has other content. */
-export type VariantName = 'chinese' | 'email' | 'url' | 'phone' | 'noGlobe';
+export type VariantName =
+  'chinese' | 'email' | 'url' | 'phone' | 'noGlobe' | 'secureNoGlobe';
 
 export interface KeyContent {
   type: KeyType;

@@ -1,6 +1,6 @@
 import type { TouchOffset } from '../../engine/InputEngine';
 import type { Scheduler } from '../../services/Scheduler';
-import type { ReturnBehavior } from '../../session/sessionState';
+import type { ModeState, ReturnBehavior } from '../../session/sessionState';
 import type { PositionedKey } from '../layout/keyGeometry';
 import type { Key } from '../layout/Layout';
 
@@ -22,6 +22,7 @@ export type KeyEvent =
   | { type: 'swipe' | 'alternate'; text: string }
   | { type: 'longPress'; key: Key }
   | { type: 'deleteRepeat' }
+  | { type: 'capsLock' }
   | { type: 'spaceStep'; direction: 1 | -1 }
   | { type: 'spaceDragEnd' }
   | { type: 'chord'; keys: readonly string[] }
@@ -36,10 +37,6 @@ export interface TouchLayout {
 
 export interface TouchDependencies {
   scheduler: Scheduler;
-  getMode(): {
-    isComposing: boolean;
-    isShifted: boolean;
-    returnBehavior: ReturnBehavior;
-  };
+  getMode(): Pick<ModeState, 'isComposing' | 'shift' | 'returnBehavior'>;
   emitEvent(event: KeyEvent): void;
 }

@@ -106,7 +106,7 @@ export class KeyTouch {
   private handleLongPress(): void {
     const options = listAlternates(
       this.key,
-      this.dependencies.getMode().isShifted,
+      this.dependencies.getMode().shift !== 'off',
     );
     if (options.length > 0) {
       this.phase = 'alternates';

@@ -114,7 +114,7 @@ export class TouchTracker {
     return (
       this.layout.acceptsChords &&
       getKeyHalf(key.id) !== null &&
-      !this.dependencies.getMode().isShifted &&
+      this.dependencies.getMode().shift === 'off' &&
       !this.isShiftHeld()
     );
   }

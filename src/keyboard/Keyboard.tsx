@@ -1,0 +1,124 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LayoutKey } from '../storage/models';
+import { Bar } from './bar/Bar';
+import {
+  COMPOSITION_EDITOR_HEIGHT,
+  CompositionEditor,
+} from './bar/CompositionEditor';
+import { NOTICE_HEIGHT, NoticeStrip, useNotice } from './bar/NoticeStrip';
+import { BufferPanel } from './buffer/BufferPanel';
+import { useBufferHeight } from './buffer/useBufferHeight';
+import { useKeyboardRuntime } from './KeyboardRuntime';
+import { KeysArea } from './keys/KeysArea';
+import { KeySurface } from './keys/KeySurface';
+import { CandidatePanel } from './panels/CandidatePanel';
+import { SettingsPanel } from './panels/SettingsPanel';
+import { SymbolPanel } from './panels/SymbolPanel';
+import {
+  SurfaceContext,
+  useMode,
+  useSurface,
+  useSurfaceInstance,
+  useViewState,
+} from './Surface';
+import { ToolPanel } from './tools/ToolPanel';
+import { useMetrics } from './useMetrics';
+import { usePalette } from './usePalette';
+import { useToolsState } from './useToolsState';
+import type { PanelId } from './ViewController';
+
+interface KeyboardProps {
+  /** Shown instead of the stored custom keys, while the user edits them. */
+  customKeys?: readonly LayoutKey[];
+}
+
+type VisiblePanel = PanelId | 'tool';
+
+/** These have no use for the bar, so they take its row for their header. */
+const PANELS_WITHOUT_BAR: readonly VisiblePanel[] = ['symbols', 'settings'];
+
+function useVisiblePanel(): VisiblePanel | null {
+  const panel = useViewState(state => state.panel);
+  const isSearching = useMode(mode => mode.searchText !== null);
+  const hasToolPanel = useToolsState(state => state.panel !== null);
+  if (hasToolPanel) {
+    return 'tool';
+  }
+  return isSearching && panel === 'emoji' ? null : panel;
+}
+
+function Panel({ id }: { id: VisiblePanel }) {
+  const { view } = useSurface();
+  switch (id) {
+    case 'tool':
+      return <ToolPanel />;
+    case 'candidates':
+      return <CandidatePanel />;
+    case 'symbols':
+      return <SymbolPanel />;
+    case 'settings':
+      return <SettingsPanel />;
+    case 'emoji':
+      return null;
+    case 'statistics':
+      return null;
+  }
+}
+
+/** Everything above the bar grows upward, so the keys keep their place on the screen. */
+function KeyboardStack({ customKeys }: KeyboardProps) {
+  const { host } = useKeyboardRuntime().services;
+  const { background } = usePalette();
+  const { barHeight, keysHeight } = useMetrics();
+  const panel = useVisiblePanel();
+  const notice = useNotice();
+  const isSearching = useMode(mode => mode.searchText !== null);
+  const isEditingComposition = useViewState(
+    state => state.isEditingComposition,
+  );
+  const height =
+    (notice === null ? 0 : NOTICE_HEIGHT) +
+    useBufferHeight() +
+    (isSearching ? 0 : 0) +
+    (isEditingComposition ? COMPOSITION_EDITOR_HEIGHT : 0) +
+    barHeight +
+    keysHeight;
+  const hasBar = panel === null || !PANELS_WITHOUT_BAR.includes(panel);
+
+  useEffect(() => host.setHeight(height), [host, height]);
+  useEffect(() => host.setBackgroundColor(background), [host, background]);
+  useEffect(() => host.notifyReady(), [host]);
+
+  return (
+    <View testID="keyboard" style={{ height, backgroundColor: background }}>
+      {notice && <NoticeStrip {...notice} />}
+      <BufferPanel />
+
+      {isEditingComposition && <CompositionEditor />}
+      {hasBar && <Bar showsSuggestions={panel === null} />}
+      {panel === null ? (
+        <KeysArea>
+          <KeySurface customKeys={customKeys} keyboardHeight={height} />
+        </KeysArea>
+      ) : (
+        <View style={[styles.panel, !hasBar && styles.panelWithoutBar]}>
+          <Panel id={panel} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function Keyboard({ customKeys }: KeyboardProps) {
+  return (
+    <SurfaceContext value={useSurfaceInstance()}>
+      <KeyboardStack customKeys={customKeys} />
+    </SurfaceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  panelWithoutBar: { paddingTop: 4 },
+});

@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from '../../hooks/useStore';
+import { useStrings } from '../../hooks/useStrings';
+import { barStrings } from '../../localization/barStrings';
+import { KeyboardButton } from '../components/KeyboardButton';
+import { KeyboardText } from '../components/KeyboardText';
+import { useKeyboardRuntime } from '../KeyboardRuntime';
+import { useMode, useSurface } from '../Surface';
+import { usePalette } from '../usePalette';
+import { CandidateStrip } from './CandidateStrip';
+import { CompositionText } from './CompositionText';
+
+/** The composition over its candidates, or suggestions with a way to dismiss them. */
+export const CandidateBar = memo(function CandidateBarView({
+  textSize,
+}: {
+  textSize: number;
+}) {
+  const { session } = useKeyboardRuntime();
+  const { view } = useSurface();
+  const palette = usePalette();
+  const strings = useStrings(barStrings);
+  const isComposing = useMode(mode => mode.isComposing);
+  const hasCandidates = useStore(
+    session.composition,
+    state => state.candidates.length > 0,
+  );
+
+  function expandCandidates() {
+    view.offerHint('forgetWord');
+    view.openPanel('candidates');
+  }
+
+  return (
+    <>
+      <CandidateStrip textSize={textSize} />
+      {isComposing && !hasCandidates && (
+        <KeyboardText
+          size={14}
+          color={palette.secondaryText}
+          numberOfLines={1}
+          style={styles.emptyText}
+        >
+          {strings.noCandidates}
+        </KeyboardText>
+      )}
+      {isComposing && (
+        <View style={styles.compositionLine}>
+          <View style={styles.compositionClip}>
+            <CompositionText />
+          </View>
+        </View>
+      )}
+      {hasCandidates && (
+        <View style={[styles.trailing, isComposing && styles.belowComposition]}>
+          <View
+            style={[styles.divider, { backgroundColor: palette.keyShadow }]}
+          />
+          {isComposing ? (
+            <KeyboardButton
+              testID="candidates-expand"
+              label={strings.showCandidates}
+              icon="chevron-down"
+              isIconOnly
+              onPress={expandCandidates}
+            />
+          ) : (
+            <KeyboardButton
+              testID="suggestions-dismiss"
+              label={strings.dismissSuggestions}
+              icon="close"
+              isIconOnly
+              onPress={() => session.dismissSuggestions()}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  compositionLine: {
+    position: 'absolute',
+    top: 1,
+    left: 14,
+    right: 14,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
+  // A composition wider than the bar shows its end.
+  compositionClip: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
+  emptyText: { position: 'absolute', left: 14, right: 14, bottom: 8 },
+  trailing: { flexDirection: 'row', alignItems: 'center' },
+  belowComposition: { top: 7 },
+  divider: { width: 1, height: 20, opacity: 0.5 },
+});

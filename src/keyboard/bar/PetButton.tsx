@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useStrings } from '../../hooks/useStrings';
+import { panelStrings } from '../../localization/panelStrings';
+import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '../../styles/keyboardMetrics';
+import { PetFigure } from '../pets/PetFigure';
+import { useSurface, useViewState } from '../Surface';
+import { useFeedback } from '../useFeedback';
+import { useSetting } from '../useSetting';
+import { useToolsState } from '../useToolsState';
+
+const PET_SIZE = 38;
+
+/** The status light, and the way to the schemes and quick settings. */
+export const PetButton = memo(function PetButtonView() {
+  const { view } = useSurface();
+  const feedback = useFeedback();
+  const strings = useStrings(panelStrings);
+  const petId = useSetting('pet');
+  const isTyping = useViewState(state => state.isTyping);
+  const toolStatus = useToolsState(state => state.status) ?? 'idle';
+  return (
+    <Pressable
+      testID="pet"
+      role="button"
+      accessibilityHint={strings.settingsTitle}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      onPress={() => {
+        feedback.playHaptic('key');
+        view.openPanel('settings');
+      }}
+    >
+      <PetFigure
+        petId={petId}
+        state={toolStatus === 'idle' && isTyping ? 'typing' : toolStatus}
+        size={PET_SIZE}
+      />
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TARGET_SIZE + 2,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+});

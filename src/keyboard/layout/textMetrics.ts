@@ -1,0 +1,19 @@
+const FIRST_WIDE_CODE_POINT = 0x2000;
+const NARROW_CHARACTER_EM = 0.6;
+/** Full-width punctuation is drawn in the left half of its box. */
+const LEFT_ALIGNED_PUNCTUATION = /^[，。、：；！？]$/;
+
+/** An estimate in points, for decisions that cannot wait for a layout pass. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  let emCount = 0;
+  for (const character of text) {
+    emCount +=
+      character.charCodeAt(0) < FIRST_WIDE_CODE_POINT ? NARROW_CHARACTER_EM : 1;
+  }
+  return emCount * fontSize;
+}
+
+/** The horizontal offset, in points, that centres a lone punctuation mark. */
+export function getPunctuationOffset(text: string, fontSize: number): number {
+  return LEFT_ALIGNED_PUNCTUATION.test(text) ? fontSize / 4 : 0;
+}
