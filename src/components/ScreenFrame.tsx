@@ -32,7 +32,7 @@ export function ScreenFrame({
   footer,
   preview,
   children,
-}: ScreenContentProps & { header: ReactNode }) {
+}: ScreenContentProps & { header?: ReactNode }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import type { LexiconCatalog } from '../lexicon/LexiconCatalog';
 import type { AppServices } from '../services/Services';
-import type { AppStorage } from '../storage/openAppStorage';
+import type { AppStorage } from '../storage/repositories';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface AppRuntime {

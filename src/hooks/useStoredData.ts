@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useToast } from '../components/ToastProvider';
 import { componentStrings } from '../localization/componentStrings';
-import type { AppStorage } from '../storage/openAppStorage';
+import type { AppStorage } from '../storage/repositories';
 import { useAppDispatch, useAppSelector } from '../store/createAppStore';
 import { reloadStoredData } from '../store/storedDataSlice';
 import { useAppStorage } from './useAppRuntime';

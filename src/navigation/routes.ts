@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { LayoutId } from '../storage/models';
 
 export type TabParameters = {
   Home: undefined;
@@ -17,7 +18,7 @@ export type StackParameters = {
   Privacy: undefined;
   Licences: undefined;
   SchemeDetail: { schemeId: string };
-  LayoutEditor: { schemeId: string };
+  LayoutEditor: { schemeId: string; layoutId: LayoutId };
   Dictionary: { schemeId: string };
   ChordMappings: undefined;
   BufferTools: undefined;

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import type { SystemSetup } from '../services/SystemSetup';
-import type { AppStorage } from '../storage/openAppStorage';
+import type { AppStorage } from '../storage/repositories';
 import { setupSlice } from './setupSlice';
 import { readStoredData, storedDataSlice } from './storedDataSlice';
 

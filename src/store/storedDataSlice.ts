@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AiPreset, Scheme } from '../storage/models';
-import type { AppStorage } from '../storage/openAppStorage';
+import type { AppStorage } from '../storage/repositories';
 import { DEFAULT_SETTINGS, type Settings } from '../storage/settings';
 import type { AppThunk } from './createAppStore';
 
@@ -34,6 +34,7 @@ export const storedDataSlice = createSlice({
 });
 
 export function readStoredData(storage: AppStorage): StoredData {
+  storage.reloadSettings();
   return {
     settings: storage.settings.getState(),
     schemes: storage.schemes.listSchemes(),
