@@ -1,0 +1,47 @@
+import type { Candidate } from '../InputEngine';
+
+// These are plain iterators: a generator that wraps another one costs several times as much in Hermes.
+
+const END: IteratorReturnResult<undefined> = { done: true, value: undefined };
+
+/** Calls `readCandidate` until it returns null, and skips each candidate whose text has already appeared. */
+export function createSequence(
+  readCandidate: () => Candidate | null,
+): Iterator<Candidate> {
+  const texts = new Set<string>();
+  return {
+    next() {
+      for (let value = readCandidate(); value; value = readCandidate()) {
+        if (!texts.has(value.text)) {
+          texts.add(value.text);
+          return { done: false, value };
+        }
+      }
+      return END;
+    },
+  };
+}
+
+export function readNext(source: Iterator<Candidate>): Candidate | null {
+  const result = source.next();
+  return result.done ? null : result.value;
+}
+
+export function prependCandidates(
+  leading: readonly Candidate[],
+  source: Iterator<Candidate>,
+): Iterator<Candidate> {
+  let index = 0;
+  return createSequence(() => leading[index++] ?? readNext(source));
+}
+
+/** A candidate that is inserted as it is: it is neither converted nor learned. */
+export function createLiteralCandidate(text: string, keys: string): Candidate {
+  return {
+    text,
+    comment: '',
+    keyCount: keys.length,
+    words: [],
+    isLearned: false,
+  };
+}

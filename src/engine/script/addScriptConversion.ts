@@ -1,0 +1,31 @@
+import type { Candidate, InputEngine } from '../InputEngine';
+import { createSequence, readNext } from '../mixed/candidateSequences';
+import { replaceCandidates } from '../mixed/replaceCandidates';
+import type { ScriptConverter } from './createScriptConverter';
+
+/** Converts what candidates show and insert. Their words stay in the dictionary's script, for learning. */
+export function addScriptConversion(
+  engine: InputEngine,
+  converter: ScriptConverter,
+): InputEngine {
+  function listForms(candidate: Candidate | null): Candidate[] {
+    if (candidate === null) {
+      return [];
+    }
+    return candidate.words.length === 0
+      ? [candidate]
+      : converter
+          .listForms(candidate.words.map(word => word.text))
+          .map(text => ({ ...candidate, text }));
+  }
+
+  return replaceCandidates(engine, source => {
+    let forms: Candidate[] = [];
+    return createSequence(() => {
+      if (forms.length === 0) {
+        forms = listForms(readNext(source));
+      }
+      return forms.shift() ?? null;
+    });
+  });
+}

@@ -1,0 +1,74 @@
+import type { Candidate, InputEngine, Selection } from '../InputEngine';
+import {
+  createSequence,
+  prependCandidates,
+  readNext,
+} from '../mixed/candidateSequences';
+import { isPinyinPrefix } from '../mixed/isPinyinPrefix';
+import { CodeTable, type CodeTableSources } from './CodeTable';
+import { addWubiComment } from './wubiCodes';
+
+/** Wubi and Pinyin in one list. Exact Wubi matches lead, so that codes work as they do without Pinyin. */
+export function createWubiPinyinEngine(
+  sources: CodeTableSources,
+  pinyinEngine: InputEngine,
+): InputEngine {
+  const table = new CodeTable(sources);
+
+  /** Alternates when the keys spell Pinyin; otherwise Pinyin, which can only be abbreviated, comes last. */
+  function mergeCandidates(
+    keys: string,
+    pinyinCandidates: Iterator<Candidate>,
+    isPinyin: boolean,
+  ): Iterator<Candidate> {
+    const completions = table.completeCode(keys);
+    const readPinyin = () => {
+      const candidate = readNext(pinyinCandidates);
+      return candidate && addWubiComment(sources.lexicon, candidate);
+    };
+    let isPinyinTurn = false;
+    return createSequence(() => {
+      isPinyinTurn = isPinyin && !isPinyinTurn;
+      return isPinyinTurn
+        ? (readPinyin() ?? readNext(completions))
+        : (readNext(completions) ?? readPinyin());
+    });
+  }
+
+  function isPinyinSelection({ candidate }: Selection): boolean {
+    return candidate.words.some(word => !table.hasEntry(word.code, word.text));
+  }
+
+  return {
+    acceptsKey: (key, keys) => pinyinEngine.acceptsKey(key, keys),
+    shouldCommitBefore: (key, keys) =>
+      table.isCodeFinished(keys, key) && !isPinyinPrefix(keys + key),
+    decode(input) {
+      const { keys } = input;
+      const result = pinyinEngine.decode(input);
+      const matches = table.findMatches(keys);
+      const isPinyin = isPinyinPrefix(keys);
+      const showsSyllables =
+        matches.length === 0 &&
+        (isPinyin || keys.length > sources.options.maxCodeLength);
+      return {
+        ...result,
+        keyLabels: showsSyllables ? result.keyLabels : Array.from(keys),
+        candidates: prependCandidates(
+          matches,
+          mergeCandidates(keys, result.candidates, isPinyin),
+        ),
+        // `beij` is a unique Wubi code and also the start of `beijing`.
+        shouldAutoCommit: !isPinyin && table.shouldAutoCommit(keys),
+      };
+    },
+    learnCommit(commit) {
+      if (commit.selections.every(isPinyinSelection)) {
+        pinyinEngine.learnCommit(commit);
+      } else if (commit.selections.length === 1) {
+        table.learnSelections(commit.selections);
+      }
+    },
+    forgetCandidate: candidate => pinyinEngine.forgetCandidate(candidate),
+  };
+}
