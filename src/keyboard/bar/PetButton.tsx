@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useStrings } from '../../hooks/useStrings';
 import { panelStrings } from '../../localization/panelStrings';
+import { petStrings } from '../../localization/petStrings';
 import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '../../styles/keyboardMetrics';
 import { PetFigure } from '../pets/PetFigure';
 import { useSurface, useViewState } from '../Surface';
@@ -16,13 +17,16 @@ export const PetButton = memo(function PetButtonView() {
   const { view } = useSurface();
   const feedback = useFeedback();
   const strings = useStrings(panelStrings);
+  const { names, states } = useStrings(petStrings);
   const petId = useSetting('pet');
   const isTyping = useViewState(state => state.isTyping);
   const toolStatus = useToolsState(state => state.status) ?? 'idle';
+  const petState = toolStatus === 'idle' && isTyping ? 'typing' : toolStatus;
   return (
     <Pressable
       testID="pet"
       role="button"
+      aria-label={`${names[petId]}, ${states[petState]}`}
       accessibilityHint={strings.settingsTitle}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       onPress={() => {
@@ -30,11 +34,7 @@ export const PetButton = memo(function PetButtonView() {
         view.openPanel('settings');
       }}
     >
-      <PetFigure
-        petId={petId}
-        state={toolStatus === 'idle' && isTyping ? 'typing' : toolStatus}
-        size={PET_SIZE}
-      />
+      <PetFigure petId={petId} state={petState} size={PET_SIZE} />
     </Pressable>
   );
 });
