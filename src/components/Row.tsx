@@ -17,6 +17,7 @@ export interface RowProps extends TileAppearance {
   /** A control beside the pressable area. It replaces the chevron. */
   trailing?: ReactNode;
   titleLineCount?: number;
+  captionLineCount?: number;
   isDisabled?: boolean;
   isDestructive?: boolean;
   onPress?(): void;
@@ -32,6 +33,7 @@ export function Row({
   glyph,
   accent,
   titleLineCount,
+  captionLineCount,
   isDisabled,
   isDestructive = false,
   onPress,
@@ -59,7 +61,11 @@ export function Row({
           {badge !== undefined && <Badge label={badge} />}
         </View>
         {caption !== undefined && (
-          <AppText variant="caption" tone="secondary">
+          <AppText
+            variant="caption"
+            tone="secondary"
+            numberOfLines={captionLineCount}
+          >
             {caption}
           </AppText>
         )}

@@ -2,11 +2,14 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEnvironment } from '../hooks/useEnvironment';
+import { AiPresetScreen } from '../screens/ai/AiPresetScreen';
+import { AiProviderScreen } from '../screens/ai/AiProviderScreen';
 import { AboutScreen } from '../screens/home/AboutScreen';
 import { LicencesScreen } from '../screens/home/LicencesScreen';
 import { PrivacyScreen } from '../screens/home/PrivacyScreen';
 import { SetupGuideScreen } from '../screens/home/SetupGuideScreen';
 import { TypingGuideScreen } from '../screens/home/TypingGuideScreen';
+import { TranslationScreen } from '../screens/tools/translation/TranslationScreen';
 import type { StackParameters } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabNavigator } from './TabNavigator';
@@ -35,6 +38,9 @@ export function RootNavigator() {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="Translation" component={TranslationScreen} />
+        <Stack.Screen name="AiProvider" component={AiProviderScreen} />
+        <Stack.Screen name="AiPreset" component={AiPresetScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../hooks/useColors';
 import { useStrings } from '../hooks/useStrings';
 import { navigationStrings } from '../localization/navigationStrings';
+import { AiScreen } from '../screens/ai/AiScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import type { TabParameters } from './routes';
@@ -55,6 +56,7 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Tools" component={ToolsScreen} />
+      <Tabs.Screen name="Ai" component={AiScreen} />
     </Tabs.Navigator>
   );
 }
