@@ -1,0 +1,119 @@
+import type { LexiconCatalog } from '../../lexicon/LexiconCatalog';
+import type { Directories } from '../../services/Directories';
+import type { Scheme, UserPhrase } from '../../storage/models';
+import type { LearningRepository } from '../../storage/repositories';
+import { SEPARATOR_KEY, type InputEngine } from '../InputEngine';
+import { PhoneticEngine } from '../pinyin/PhoneticEngine';
+import { createTableEngine } from '../table/createTableEngine';
+import {
+  DEFAULT_TABLE_OPTIONS,
+  type TableOptions,
+} from '../table/TableOptions';
+import { addSchemaPhrases } from './addSchemaPhrases';
+import { createFormatter } from './createFormatter';
+import { formatKeyLabels } from './formatKeyLabels';
+import { getImportedLexicon } from './getImportedLexicon';
+import {
+  OPTIONS_FILE_NAME,
+  PHRASES_FILE_NAME,
+  SPELLINGS_FILE_NAME,
+  getImportedPath,
+} from './importedFiles';
+import { readOptions, type ImportedOptions } from './ImportedOptions';
+
+export interface ImportedEngineSources {
+  scheme: Scheme;
+  lexicons: LexiconCatalog;
+  learning: LearningRepository;
+  directories: Directories;
+  userPhrases: readonly UserPhrase[];
+}
+
+function getTableOptions(
+  options: ImportedOptions,
+  scheme: Scheme,
+): TableOptions {
+  const { alphabet, initials, maxCodeLength, autoSelectPattern } = options;
+  return {
+    ...DEFAULT_TABLE_OPTIONS,
+    alphabet,
+    initials,
+    maxCodeLength,
+    autoSelect: scheme.autoCommitUnique,
+    autoSelectPattern:
+      autoSelectPattern === null ? null : new RegExp(autoSelectPattern),
+    offersCompletions: options.offersCompletions,
+    makesSentences: options.makesSentences,
+    formatCode: createFormatter(options.commentRules),
+  };
+}
+
+/** Applies the schema's initials, delimiters and preedit format. */
+function addSchemaKeys(
+  engine: InputEngine,
+  options: ImportedOptions,
+): InputEngine {
+  const formatSyllable = createFormatter(options.preeditRules);
+  const replaceDelimiters = (keys: string) =>
+    Array.from(keys, key =>
+      options.delimiters.includes(key) ? SEPARATOR_KEY : key,
+    ).join('');
+  return {
+    acceptsKey: (key, keys) =>
+      keys === ''
+        ? options.initials.includes(key)
+        : engine.acceptsKey(replaceDelimiters(key), keys),
+    shouldCommitBefore: (key, keys) => engine.shouldCommitBefore(key, keys),
+    decode(input) {
+      const keys = replaceDelimiters(input.keys);
+      const result = engine.decode({ ...input, keys });
+      return {
+        ...result,
+        rawText: input.keys,
+        keyLabels: formatKeyLabels(keys, result.keyLabels, formatSyllable),
+      };
+    },
+    learnCommit: commit => engine.learnCommit(commit),
+    forgetCandidate: candidate => engine.forgetCandidate(candidate),
+  };
+}
+
+/** Throws when a file of the scheme is missing or damaged. */
+export function createImportedEngine({
+  scheme,
+  lexicons,
+  learning,
+  directories,
+  userPhrases,
+}: ImportedEngineSources): InputEngine {
+  if (scheme.importDetails === null) {
+    throw new RangeError(
+      `createImportedEngine: scheme "${scheme.id}" has no importDetails`,
+    );
+  }
+  const { engineKind, dictionaryId } = scheme.importDetails;
+  const openFile = (fileName: string) =>
+    lexicons.getImported(getImportedPath(directories, scheme.id, fileName));
+  const options = readOptions(openFile(OPTIONS_FILE_NAME));
+  const sources = {
+    lexicon: getImportedLexicon(lexicons, directories, dictionaryId),
+    learning,
+    codeSpace: dictionaryId ?? 'pinyin',
+  };
+  const engine =
+    engineKind === 'phonetic'
+      ? new PhoneticEngine({
+          ...sources,
+          lexicons,
+          spellingTable: openFile(SPELLINGS_FILE_NAME),
+        })
+      : createTableEngine({
+          ...sources,
+          userPhrases,
+          options: getTableOptions(options, scheme),
+        });
+  return addSchemaPhrases(
+    addSchemaKeys(engine, options),
+    openFile(PHRASES_FILE_NAME),
+  );
+}

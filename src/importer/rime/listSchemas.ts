@@ -1,0 +1,109 @@
+import {
+  getImportFailure,
+  ImportError,
+  type ImportFailure,
+} from '../ImportError';
+import type { ImportTask } from '../ImportTask';
+import { getDirectory, getFileName } from './archivePaths';
+import { getList, getString } from './config/ConfigNode';
+import { resolveConfig, type ResolvedConfig } from './config/resolveConfig';
+import { readSchema, type Schema } from './readSchema';
+import type { SchemeArchive } from './SchemeArchive';
+
+export type SchemaChoice = {
+  id: string;
+  name: string;
+  /** True when the archive's `schema_list` names it, or when the archive has no list. */
+  isListed: boolean;
+} & (
+  { schema: Schema; failure: null } | { schema: null; failure: ImportFailure }
+);
+
+const SCHEMA_SUFFIX = '.schema.yaml';
+/** Rime's own copies of the resolved schemas, which lack their dictionaries. */
+const BUILD_DIRECTORY = /(?:^|\/)build\/$/;
+
+function resolveFile(
+  archive: SchemeArchive,
+  directory: string,
+  fileId: string,
+) {
+  return resolveConfig(fileId, async id => {
+    const name = `${id}.yaml`;
+    // A `.custom.yaml` in another directory is a template that the user has not applied.
+    const path = id.endsWith('.custom')
+      ? archive.findLocalPath(directory, name)
+      : archive.findPath(directory, name);
+    return path === null ? undefined : archive.readConfig(path);
+  });
+}
+
+/** The shallowest copy of each schema, by id. */
+function findSchemaDirectories(archive: SchemeArchive): Map<string, string> {
+  const directories = new Map<string, string>();
+  for (const path of archive.paths.filter(each =>
+    each.endsWith(SCHEMA_SUFFIX),
+  )) {
+    const id = getFileName(path).slice(0, -SCHEMA_SUFFIX.length);
+    if (!directories.has(id) && !BUILD_DIRECTORY.test(getDirectory(path))) {
+      directories.set(id, getDirectory(path));
+    }
+  }
+  return directories;
+}
+
+/** The list only orders the choices, so a broken `default.yaml` counts as no list. */
+async function readSchemaList(archive: SchemeArchive, directory: string) {
+  const config: ResolvedConfig | null = await resolveFile(
+    archive,
+    directory,
+    'default',
+  ).catch(() => null);
+  return getList(config?.root ?? null, 'schema_list').map(item =>
+    getString(item, 'schema'),
+  );
+}
+
+async function readChoice(
+  archive: SchemeArchive,
+  directory: string,
+  id: string,
+) {
+  let name = id;
+  try {
+    const config = await resolveFile(archive, directory, `${id}.schema`);
+    name = getString(config.root, 'schema/name').trim() || id;
+    const schema = readSchema(archive, directory, config);
+    return { id, name, schema, failure: null };
+  } catch (error) {
+    return { id, name, schema: null, failure: getImportFailure(error) };
+  }
+}
+
+/** The schemas of `schema_list` in its order, then the others, shortest id first. */
+export async function listSchemas(
+  task: ImportTask,
+  archive: SchemeArchive,
+): Promise<SchemaChoice[]> {
+  const directories = findSchemaDirectories(archive);
+  const [mainDirectory] = directories.values();
+  if (mainDirectory === undefined) {
+    throw new ImportError('noSchema');
+  }
+  const listedIds = (await readSchemaList(archive, mainDirectory)).filter(id =>
+    directories.has(id),
+  );
+  const idsByLength = [...directories.keys()].sort(
+    (left, right) => left.length - right.length || (left < right ? -1 : 1),
+  );
+  const choices: SchemaChoice[] = [];
+  for (const id of new Set([...listedIds, ...idsByLength])) {
+    await task.pauseIfDue();
+    choices.push({
+      ...(await readChoice(archive, directories.get(id) ?? mainDirectory, id)),
+      isListed: listedIds.length === 0 || listedIds.includes(id),
+    });
+    task.reportProgress(choices.length / directories.size);
+  }
+  return choices;
+}

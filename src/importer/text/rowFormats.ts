@@ -1,0 +1,106 @@
+import type { SkipReason } from '../LineReport';
+import { parseNumber, type RawEntry } from './parseEntry';
+import { splitFields, type Delimiter } from './splitFields';
+
+/** Divides a line into the fields of its entries. Only a line of space-separated texts holds more than one. */
+export type RowFormat = (line: string) => RawEntry[] | SkipReason;
+
+/** `language` holds a tag such as `zh-CN`; `other` is ignored. */
+export type Column = 'code' | 'text' | 'weight' | 'language' | 'other';
+
+const LANGUAGE_TAG = /^(?:[a-z]{2}|[a-z]{2,3}(?:[-_]\w+)+)?$/i;
+const NON_ASCII = /[^ -~]/;
+const LETTER = /[a-zａ-ｚ]/i;
+const POSITIONED_PHRASE = /^([a-z]+)(?:=(\d+),|,(\d+)=)(.*)$/i;
+
+function isNumber(field: string): boolean {
+  return !Number.isNaN(parseNumber(field));
+}
+
+function mapColumns(
+  fields: readonly string[],
+  columns: readonly Column[],
+): RawEntry[] | SkipReason {
+  if (fields.length > columns.length) {
+    return 'tooManyColumns';
+  }
+  const row = { code: '', text: '', weight: '', language: '', other: '' };
+  fields.forEach((field, index) => {
+    row[columns[index]] = field;
+  });
+  // A number after the text is a frequency: the file is a word list without codes.
+  if (columns[0] === 'text' && !LETTER.test(row.code) && isNumber(row.code)) {
+    return 'missingCode';
+  }
+  return LANGUAGE_TAG.test(row.language) ? [row] : 'invalidWeight';
+}
+
+export function createColumnFormat(
+  delimiter: Delimiter,
+  columns: readonly Column[],
+): RowFormat {
+  return line =>
+    line.includes(delimiter) || delimiter === ' '
+      ? mapColumns(splitFields(line, delimiter), columns)
+      : 'missingSeparator';
+}
+
+/** Columns that are indented, or aligned with several tabs. */
+export function createAlignedFormat(columns: readonly Column[]): RowFormat {
+  return line => {
+    const fields = splitFields(line, '\t');
+    const filledFields = fields.filter(field => field !== '');
+    if (filledFields.length === 1) {
+      return 'missingSeparator';
+    }
+    // In `code<TAB><TAB>7` the empty field is the text.
+    return filledFields.length === 2 &&
+      fields.length > 2 &&
+      isNumber(filledFields[1])
+      ? 'missingText'
+      : mapColumns(filledFields, columns);
+  };
+}
+
+function splitSpacedLine(line: string) {
+  const fields = splitFields(line, ' ');
+  const hasWeight = fields.length > 2 && isNumber(fields[fields.length - 1]);
+  return {
+    first: fields[0] ?? '',
+    others: fields.slice(1, hasWeight ? -1 : undefined),
+    weight: hasWeight ? fields[fields.length - 1] : '',
+  };
+}
+
+/** `code text [text…] [weight]`. Several ASCII words may be one text or many, so they are refused. */
+export const readSpacedCodeFirst: RowFormat = line => {
+  const { first: code, others: texts, weight } = splitSpacedLine(line);
+  if (texts.length === 0) {
+    return 'missingSeparator';
+  }
+  return texts.length === 1 || texts.every(text => NON_ASCII.test(text))
+    ? texts.map(text => ({ code, text, weight }))
+    : 'tooManyColumns';
+};
+
+/** `text syllable [syllable…] [weight]`. */
+export const readSpacedTextFirst: RowFormat = line => {
+  const { first: text, others: syllables, weight } = splitSpacedLine(line);
+  if (syllables.length === 0) {
+    return 'missingSeparator';
+  }
+  return syllables.length === 1 || NON_ASCII.test(text)
+    ? mapColumns(
+        [text, syllables.join(' '), weight],
+        ['text', 'code', 'weight'],
+      )
+    : 'tooManyColumns';
+};
+
+/** `code=position,text` or `code,position=text`, where position 1 ranks first. */
+export const readPositionedPhrase: RowFormat = line => {
+  const match = POSITIONED_PHRASE.exec(line.trim());
+  return match
+    ? [{ code: match[1], text: match[4], weight: `-${match[2] ?? match[3]}` }]
+    : 'missingSeparator';
+};
