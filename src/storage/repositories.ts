@@ -90,6 +90,8 @@ export interface ClipboardRepository {
   /** Newest first. */
   listEntries(): ClipEntry[];
   addEntry(text: string): AddClipResult;
+  /** Puts a deleted entry back at its position. */
+  restoreEntry(entry: ClipEntry): void;
   deleteEntry(id: string): void;
   clearEntries(): void;
 }
@@ -133,10 +135,7 @@ export interface KeyboardStorage extends Repositories {
 /** The learned words of the shared database, as the app lists and edits them. */
 export interface LearnedWordRepository {
   /** Words whose text contains `searchText` or whose code starts with it, most recently used first. */
-  searchWords(
-    searchText: string,
-    page: { offset: number; limit: number },
-  ): LearnedWord[];
+  searchWords(searchText: string, limit: number): LearnedWord[];
   countWords(): number;
   /** Records the word as if the user had selected it. */
   addWord(word: Omit<WordUse, 'isSelected'>): void;

@@ -6,8 +6,6 @@ import {
   startKeyboard,
 } from '../support/createStorageFixture';
 
-const FIRST_PAGE = { offset: 0, limit: 10 };
-
 function listNextWords(storage: Repositories, limit = 5): string[] {
   return storage.learning.findAssociations('我', limit).map(row => row.next);
 }
@@ -166,7 +164,7 @@ test.each([
     text: 'iPhone',
   });
 
-  const words = app.learnedWords.searchWords(searchText, FIRST_PAGE);
+  const words = app.learnedWords.searchWords(searchText, 10);
 
   expect(words.map(word => word.text)).toEqual(expected);
 });

@@ -18,10 +18,10 @@ export function createLearnedWordRepository(
     );
 
   return {
-    searchWords: (searchText, { offset, limit }) =>
+    searchWords: (searchText, limit) =>
       database.query<LearnedWord>(
-        `SELECT * FROM learnedWords WHERE ${SEARCH_CONDITION} ORDER BY lastUsed DESC LIMIT ?2 OFFSET ?3`,
-        [searchText, limit, offset],
+        `SELECT * FROM learnedWords WHERE ${SEARCH_CONDITION} ORDER BY lastUsed DESC LIMIT ?2`,
+        [searchText, limit],
       ),
 
     countWords: () =>

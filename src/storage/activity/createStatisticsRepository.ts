@@ -11,7 +11,8 @@ function groupByDate(counts: readonly DailyCount[]): DailyStat[] {
     const stat = statByDate.get(date) ?? {
       date,
       characterCount: 0,
-      schemeCounts: {},
+      // A scheme id from a backup may be `constructor`.
+      schemeCounts: Object.create(null) as DailyStat['schemeCounts'],
     };
     stat.characterCount += characterCount;
     stat.schemeCounts[schemeId] =

@@ -106,5 +106,6 @@ export const CLIPBOARD_MIGRATIONS: readonly Migration[] = [
       createdAt INTEGER NOT NULL,
       text TEXT NOT NULL
     )`,
+    'CREATE INDEX clipEntriesByTime ON clipEntries (createdAt)',
   ],
 ];

@@ -4,7 +4,8 @@ import type {
   OpenKeyValueOptions,
 } from '../../services/KeyValueDriver';
 import type { Settings } from '../settings';
-import { isRecord, isValidSetting, SETTING_NAMES } from './isValidSetting';
+import { isRecord } from '../valueChecks';
+import { isValidSetting, SETTING_NAMES } from './isValidSetting';
 
 /** One key holds all properties, so that a write of several is atomic. */
 const DOCUMENT_KEY = 'settings';

@@ -8,6 +8,7 @@ import {
   THEME_IDS,
   type Settings,
 } from '../settings';
+import { isIntegerBetween, isRecord } from '../valueChecks';
 
 // These run in the keyboard, whose bundle has no room for joi.
 
@@ -16,10 +17,6 @@ const MAX_LIST_LENGTH = 200;
 const MAX_SKIN_TONE = 5;
 
 type Validator = (value: unknown) => boolean;
-
-export function isRecord(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 function isBoolean(value: unknown): boolean {
   return typeof value === 'boolean';
@@ -38,8 +35,7 @@ function allowValues(values: readonly unknown[]): Validator {
 }
 
 function allowIntegers(min: number, max: number): Validator {
-  return value =>
-    Number.isInteger(value) && Number(value) >= min && Number(value) <= max;
+  return value => isIntegerBetween(value, min, max);
 }
 
 function allowUniqueList(

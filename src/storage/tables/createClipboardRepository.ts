@@ -1,21 +1,37 @@
 import type { Scheduler } from '../../services/Scheduler';
-import { hasAtMostGraphemes } from '../hasAtMostGraphemes';
 import { createId } from '../createId';
-import { executeWrite, type SqlDatabase } from '../database/SqlDatabase';
+import {
+  executeWrite,
+  type SqlDatabase,
+  type Transaction,
+} from '../database/SqlDatabase';
+import { hasAtMostGraphemes } from '../hasAtMostGraphemes';
 import { MAX_CLIP_COUNT, MAX_CLIP_LENGTH } from '../limits';
 import type { ClipEntry } from '../models';
 import type { ClipboardRepository } from '../repositories';
 
-/** Entries are ordered by `rowid`, which a change of the device's clock does not affect. */
+const SELECT_NEWEST_FIRST = 'SELECT * FROM clipEntries ORDER BY createdAt DESC';
+
+function insertEntry(
+  transaction: Transaction,
+  { id, createdAt, text }: ClipEntry,
+): void {
+  transaction.execute(
+    'INSERT OR IGNORE INTO clipEntries (id, createdAt, text) VALUES (?, ?, ?)',
+    [id, createdAt, text],
+  );
+  transaction.execute(
+    'DELETE FROM clipEntries WHERE rowid IN (SELECT rowid FROM clipEntries ORDER BY createdAt DESC LIMIT -1 OFFSET ?)',
+    [MAX_CLIP_COUNT],
+  );
+}
+
 export function createClipboardRepository(
   database: SqlDatabase,
   scheduler: Scheduler,
 ): ClipboardRepository {
   return {
-    listEntries: () =>
-      database.query<ClipEntry>(
-        'SELECT * FROM clipEntries ORDER BY rowid DESC',
-      ),
+    listEntries: () => database.query<ClipEntry>(SELECT_NEWEST_FIRST),
 
     addEntry(text) {
       if (text.trim() === '') {
@@ -25,24 +41,24 @@ export function createClipboardRepository(
         return 'tooLong';
       }
       return database.transact(transaction => {
-        const duplicates = transaction.query(
-          'SELECT id FROM clipEntries WHERE rowid = (SELECT max(rowid) FROM clipEntries) AND text = ?',
-          [text],
+        const [newest] = transaction.query<ClipEntry>(
+          `${SELECT_NEWEST_FIRST} LIMIT 1`,
         );
-        if (duplicates.length > 0) {
+        if (newest?.text === text) {
           return 'duplicate';
         }
-        transaction.execute(
-          'INSERT INTO clipEntries (id, createdAt, text) VALUES (?, ?, ?)',
-          [createId(), scheduler.getTime(), text],
+        // The new entry must come first even if the device's clock was set back.
+        const createdAt = Math.max(
+          scheduler.getTime(),
+          (newest?.createdAt ?? 0) + 1,
         );
-        transaction.execute(
-          'DELETE FROM clipEntries WHERE rowid <= (SELECT rowid FROM clipEntries ORDER BY rowid DESC LIMIT 1 OFFSET ?)',
-          [MAX_CLIP_COUNT],
-        );
+        insertEntry(transaction, { id: createId(), createdAt, text });
         return 'added';
       });
     },
+
+    restoreEntry: entry =>
+      database.transact(transaction => insertEntry(transaction, entry)),
 
     deleteEntry: id =>
       executeWrite(database, 'DELETE FROM clipEntries WHERE id = ?', [id]),
