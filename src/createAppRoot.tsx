@@ -12,6 +12,7 @@ import { AppRuntimeContext, type AppRuntime } from './hooks/useAppRuntime';
 import { EnvironmentProvider, useEnvironment } from './hooks/useEnvironment';
 import { LexiconCatalog } from './lexicon/LexiconCatalog';
 import { AppNavigation } from './navigation/AppNavigation';
+import { SchemeImportProvider } from './screens/schemes/import/SchemeImportProvider';
 import { StorageErrorScreen } from './screens/StorageErrorScreen';
 import type { AppServices } from './services/Services';
 import { openAppStorage } from './storage/openAppStorage';
@@ -54,7 +55,9 @@ function App({ services }: { services: AppServices }) {
     <AppRuntimeContext value={app.runtime}>
       <StoreProvider store={app.store}>
         <ToastProvider>
-          <AppNavigation />
+          <SchemeImportProvider>
+            <AppNavigation />
+          </SchemeImportProvider>
         </ToastProvider>
       </StoreProvider>
     </AppRuntimeContext>

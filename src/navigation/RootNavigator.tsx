@@ -9,6 +9,19 @@ import { LicencesScreen } from '../screens/home/LicencesScreen';
 import { PrivacyScreen } from '../screens/home/PrivacyScreen';
 import { SetupGuideScreen } from '../screens/home/SetupGuideScreen';
 import { TypingGuideScreen } from '../screens/home/TypingGuideScreen';
+import { ChordMappingsScreen } from '../screens/schemes/chords/ChordMappingsScreen';
+import { DictionaryScreen } from '../screens/schemes/dictionary/DictionaryScreen';
+import { LayoutEditorScreen } from '../screens/schemes/layout/LayoutEditorScreen';
+import { SchemeDetailScreen } from '../screens/schemes/SchemeDetailScreen';
+import { StatsCardScreen } from '../screens/stats/StatsCardScreen';
+import { AppearanceScreen } from '../screens/tools/AppearanceScreen';
+import { BufferToolsScreen } from '../screens/tools/BufferToolsScreen';
+import { BackupScreen } from '../screens/tools/data/BackupScreen';
+import { ClipboardHistoryScreen } from '../screens/tools/data/ClipboardHistoryScreen';
+import { LearnedWordsScreen } from '../screens/tools/data/LearnedWordsScreen';
+import { UserPhrasesScreen } from '../screens/tools/data/UserPhrasesScreen';
+import { ShortcutBarScreen } from '../screens/tools/ShortcutBarScreen';
+import { TimedInsertionScreen } from '../screens/tools/TimedInsertionScreen';
 import { TranslationScreen } from '../screens/tools/translation/TranslationScreen';
 import type { StackParameters } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -38,9 +51,25 @@ export function RootNavigator() {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="SchemeDetail" component={SchemeDetailScreen} />
+        <Stack.Screen name="LayoutEditor" component={LayoutEditorScreen} />
+        <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+        <Stack.Screen name="ChordMappings" component={ChordMappingsScreen} />
+        <Stack.Screen name="BufferTools" component={BufferToolsScreen} />
+        <Stack.Screen name="ShortcutBar" component={ShortcutBarScreen} />
+        <Stack.Screen name="TimedInsertion" component={TimedInsertionScreen} />
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="Translation" component={TranslationScreen} />
+        <Stack.Screen
+          name="ClipboardHistory"
+          component={ClipboardHistoryScreen}
+        />
+        <Stack.Screen name="UserPhrases" component={UserPhrasesScreen} />
+        <Stack.Screen name="LearnedWords" component={LearnedWordsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="AiProvider" component={AiProviderScreen} />
         <Stack.Screen name="AiPreset" component={AiPresetScreen} />
+        <Stack.Screen name="StatsCard" component={StatsCardScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

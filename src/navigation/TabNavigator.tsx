@@ -7,6 +7,8 @@ import { useStrings } from '../hooks/useStrings';
 import { navigationStrings } from '../localization/navigationStrings';
 import { AiScreen } from '../screens/ai/AiScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { SchemesScreen } from '../screens/schemes/SchemesScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import type { TabParameters } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -55,8 +57,10 @@ export function TabNavigator() {
       })}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Schemes" component={SchemesScreen} />
       <Tabs.Screen name="Tools" component={ToolsScreen} />
       <Tabs.Screen name="Ai" component={AiScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} />
     </Tabs.Navigator>
   );
 }

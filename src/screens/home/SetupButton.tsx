@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
-import { useToast } from '../../components/ToastProvider';
 import { useAppServices } from '../../hooks/useAppRuntime';
 import { useSetupStatus } from '../../hooks/useAppState';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useStrings } from '../../hooks/useStrings';
 import { setupStrings } from '../../localization/setupStrings';
 
@@ -10,7 +10,7 @@ export function SetupButton() {
   const { platform, systemSetup } = useAppServices();
   const strings = useStrings(setupStrings);
   const { keyboardEnabled } = useSetupStatus();
-  const showToast = useToast();
+  const openSettings = useOpenSettings('openKeyboardSettings');
 
   if (platform === 'android' && keyboardEnabled === 'on') {
     return (
@@ -20,11 +20,5 @@ export function SetupButton() {
       />
     );
   }
-  const openSettings = () =>
-    systemSetup
-      .openKeyboardSettings()
-      .catch(() =>
-        showToast({ message: strings.openSettingsFailed, tone: 'error' }),
-      );
   return <Button label={strings.openSettings} onPress={openSettings} />;
 }

@@ -4,7 +4,6 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
-import { useAppServices } from '../../hooks/useAppRuntime';
 import { useSchemes } from '../../hooks/useAppState';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useStoredData } from '../../hooks/useStoredData';
@@ -12,9 +11,9 @@ import { useStrings } from '../../hooks/useStrings';
 import { homeStrings } from '../../localization/homeStrings';
 import { navigationStrings } from '../../localization/navigationStrings';
 import { TAB_ICON_NAMES } from '../../navigation/TabIcon';
-import { formatLocalDate } from '../../storage/formatLocalDate';
 import type { AppStorage } from '../../storage/repositories';
 import { SPACING } from '../../styles/metrics';
+import { useStatisticsSummary } from '../stats/useStatisticsSummary';
 
 const LINKS = [
   { tabName: 'Schemes', accent: 'blue' },
@@ -23,28 +22,20 @@ const LINKS = [
   { tabName: 'Stats', accent: 'green' },
 ] as const;
 
-function readOverview(storage: AppStorage) {
-  return {
-    providerName: storage.ai.getProvider()?.name,
-    dailyStats: storage.statistics.listDailyStats(),
-  };
-}
+const getProvider = (storage: AppStorage) => storage.ai.getProvider();
 
 function useCaptions() {
-  const { scheduler } = useAppServices();
   const { language } = useEnvironment();
   const strings = useStrings(homeStrings);
   const schemes = useSchemes();
-  const { providerName, dailyStats } = useStoredData(readOverview);
-  const today = formatLocalDate(scheduler.getTime());
-  const todayCount =
-    dailyStats.find(({ date }) => date === today)?.characterCount ?? 0;
+  const provider = useStoredData(getProvider);
+  const todayCount = useStatisticsSummary(1).today.characterCount;
   return {
     Schemes: strings.activeSchemeCount(
       schemes.filter(scheme => scheme.active).length,
     ),
     Tools: strings.toolsSummary,
-    Ai: providerName ?? strings.aiNotConfigured,
+    Ai: provider?.name ?? strings.aiNotConfigured,
     Stats: strings.todayCount(todayCount.toLocaleString(language)),
   };
 }

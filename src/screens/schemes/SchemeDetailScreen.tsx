@@ -92,7 +92,7 @@ function DeleteSchemeButton({ scheme }: { scheme: Scheme }) {
       return;
     }
     try {
-      await deleteScheme(scheme);
+      deleteScheme(scheme);
       navigation.goBack();
     } catch {
       showToast({ message: strings.deleteFailed, tone: 'error' });

@@ -20,7 +20,10 @@ const CAPABILITIES: Record<
     layoutIds: LETTER_LAYOUT_IDS,
   },
   t9: { optionNames: ['fuzzyPairs'], layoutIds: ['t9'] },
-  doublePinyin: { optionNames: ['fuzzyPairs'], layoutIds: LETTER_LAYOUT_IDS },
+  doublePinyin: {
+    optionNames: ['correctsTypos', 'fuzzyPairs'],
+    layoutIds: LETTER_LAYOUT_IDS,
+  },
   wubi86: {
     optionNames: ['autoCommitUnique', 'zLookup'],
     layoutIds: LETTER_LAYOUT_IDS,
@@ -42,5 +45,9 @@ export function getSchemeType({ kind, importDetails }: Scheme): SchemeType {
 }
 
 export function getSchemeCapabilities(scheme: Scheme): SchemeCapabilities {
-  return CAPABILITIES[getSchemeType(scheme)];
+  const capabilities = CAPABILITIES[getSchemeType(scheme)];
+  // An imported nine-key scheme spells with digits, which the letter layouts lack.
+  return scheme.layoutId === 't9'
+    ? { ...capabilities, layoutIds: ['t9'] }
+    : capabilities;
 }
