@@ -1,0 +1,110 @@
+import type { Unsubscribe } from '../../services/Store';
+import type {
+  FieldTraits,
+  TextContext,
+  TextProxy,
+  TextProxyEvent,
+} from '../../services/TextProxy';
+import { MemoryTextProxy } from '../../session/MemoryTextProxy';
+import type { FieldSnapshot, Spec } from '../specs/NativeTextProxy';
+import { isConsistentContext, isSameContext } from './contextComparison';
+
+const NO_FIELD_ID = -1;
+const EMPTY_CONTEXT: TextContext = { before: '', selected: '', after: '' };
+
+function hasSameTraits(first: FieldTraits, second: FieldTraits): boolean {
+  const names = Object.keys(first) as (keyof FieldTraits)[];
+  return names.every(name => first[name] === second[name]);
+}
+
+/**
+ * The host applies edits asynchronously, and typing logic needs the context at once. So each edit
+ * is also applied to a local copy of the field, which the host's next current snapshot replaces.
+ */
+export class HostTextProxy implements TextProxy {
+  private readonly localField = new MemoryTextProxy();
+  private readonly listeners = new Set<(event: TextProxyEvent) => void>();
+  private fieldId = NO_FIELD_ID;
+  private lastEditId = 0;
+  private hostContext = EMPTY_CONTEXT;
+
+  constructor(private readonly nativeModule: Spec) {
+    nativeModule.onSnapshot(snapshot => this.applySnapshot(snapshot));
+    nativeModule.startObserving();
+  }
+
+  insertText(text: string): void {
+    this.nativeModule.insertText(this.fieldId, ++this.lastEditId, text);
+    if (!this.getTraits().isSecure) {
+      this.localField.insertText(text);
+    }
+  }
+
+  deleteBackward(): void {
+    this.nativeModule.deleteBackward(this.fieldId, ++this.lastEditId);
+    this.localField.deleteBackward();
+  }
+
+  moveCaret(offset: number): void {
+    this.nativeModule.moveCaret(this.fieldId, ++this.lastEditId, offset);
+    this.localField.moveCaret(offset);
+  }
+
+  performReturn(): void {
+    this.nativeModule.performReturn(this.fieldId, ++this.lastEditId);
+    this.localField.performReturn();
+  }
+
+  getContext(): TextContext {
+    return this.localField.getContext();
+  }
+
+  getTraits(): FieldTraits {
+    return this.localField.getTraits();
+  }
+
+  subscribe(listener: (event: TextProxyEvent) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  private applySnapshot(snapshot: FieldSnapshot): void {
+    if (
+      snapshot.fieldId !== this.fieldId ||
+      !hasSameTraits(snapshot.traits, this.getTraits())
+    ) {
+      this.fieldId = snapshot.fieldId;
+      this.localField.focusField(snapshot.traits);
+      this.adoptContext(snapshot);
+      this.emitEvent('fieldChange');
+      return;
+    }
+    if (snapshot.lastEditId < this.lastEditId) {
+      // The edits that this snapshot lacks will cause another one.
+      return;
+    }
+    // A host that exposes no text, or that refused an edit, repeats its previous context.
+    const isExternalChange =
+      !isSameContext(snapshot, this.hostContext) &&
+      !isConsistentContext(snapshot, this.getContext());
+    this.adoptContext(snapshot);
+    if (isExternalChange) {
+      this.emitEvent('textChange');
+    }
+  }
+
+  private adoptContext({ before, selected, after }: TextContext): void {
+    this.hostContext = { before, selected, after };
+    this.localField.setText(
+      before + selected + after,
+      before.length,
+      before.length + selected.length,
+    );
+  }
+
+  private emitEvent(event: TextProxyEvent): void {
+    this.listeners.forEach(listener => listener(event));
+  }
+}
