@@ -214,7 +214,7 @@ export class Lexicon {
         );
   }
 
-  private hasText(entryIndex: number, text: string): boolean {
+  hasText(entryIndex: number, text: string): boolean {
     const { textCharacters, textStarts } = this.sections;
     const start = textStarts[entryIndex];
     return (

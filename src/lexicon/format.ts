@@ -32,6 +32,7 @@ export const SECTION_NAMES = [
   'contexts',
   'trigramStarts',
   'trigrams',
+  'nodeWordStarts',
 ] as const;
 
 export type SectionName = (typeof SECTION_NAMES)[number];

@@ -1,0 +1,160 @@
+import type { Lexicon } from '../../lexicon/Lexicon';
+import type { LexiconCatalog } from '../../lexicon/LexiconCatalog';
+import type { LearningRepository } from '../../storage/repositories';
+import {
+  SEPARATOR_KEY,
+  type Candidate,
+  type Commit,
+  type DecodeInput,
+  type DecodeResult,
+  type InputEngine,
+} from '../InputEngine';
+import { CandidateIterator } from './candidates/CandidateIterator';
+import { PathRanking } from './candidates/PathRanking';
+import { listSyllableEnds } from './candidates/paths';
+import { WordReader } from './candidates/WordReader';
+import type { KeyPress } from './graph/graphTypes';
+import { SpellingTrie } from './graph/SpellingTrie';
+import { LanguageModel } from './LanguageModel';
+import type { SearchResources } from './lattice/ColumnBuilder';
+import { EntryScorer } from './lattice/EntryScorer';
+import { Lattice } from './lattice/Lattice';
+import { RangeScorer } from './lattice/RangeScorer';
+import { learnCommit } from './learning/learnCommit';
+import { LearnedWords } from './learning/LearnedWords';
+import { PLAIN_NOTATION, skipSeparators, type Notation } from './Notation';
+import { getPinyinLexicon } from './pinyinLexicon';
+import { LETTER_PROFILE, type SearchProfile } from './searchProfiles';
+
+const LETTER_PATTERN = /^[a-z]$/;
+
+export interface PhoneticEngineOptions {
+  lexicons: LexiconCatalog;
+  /** A lexicon of syllable codes: the built-in one or an imported one. */
+  lexicon: Lexicon;
+  /** The result of `compileSpellings`. */
+  spellingTable: Lexicon;
+  learning: LearningRepository;
+  codeSpace: string;
+  profile?: SearchProfile;
+  notation?: Notation;
+  correctsTypos?: boolean;
+}
+
+/** The sentence decoder of every phonetic scheme. */
+export class PhoneticEngine implements InputEngine {
+  private readonly resources: SearchResources;
+  private readonly trie: SpellingTrie;
+  private readonly lattice: Lattice;
+  private readonly reader: WordReader;
+  private readonly notation: Notation;
+
+  constructor({
+    lexicons,
+    lexicon,
+    spellingTable,
+    learning,
+    codeSpace,
+    profile = LETTER_PROFILE,
+    notation = PLAIN_NOTATION,
+    correctsTypos = false,
+  }: PhoneticEngineOptions) {
+    const model = new LanguageModel(getPinyinLexicon(lexicons));
+    this.resources = {
+      lexicon,
+      model,
+      scorer:
+        lexicon === model.lexicon
+          ? new RangeScorer(model)
+          : new EntryScorer(lexicon, model),
+      learnedWords: new LearnedWords(learning, codeSpace, lexicon, model),
+      profile,
+    };
+    this.trie = new SpellingTrie(spellingTable, lexicon);
+    this.lattice = new Lattice(this.resources, this.trie, correctsTypos);
+    this.reader = new WordReader(lexicon);
+    this.notation = notation;
+  }
+
+  acceptsKey(key: string, keys: string): boolean {
+    if (key === SEPARATOR_KEY) {
+      return keys !== '' && !keys.endsWith(SEPARATOR_KEY);
+    }
+    // A tone digit or a `;` continues a syllable, but by itself it is text.
+    const canStart =
+      keys !== '' ||
+      LETTER_PATTERN.test(key) ||
+      this.trie.getRoot().getChildren().has(key);
+    return canStart && this.trie.hasKey(key);
+  }
+
+  shouldCommitBefore(): boolean {
+    return false;
+  }
+
+  decode(input: DecodeInput): DecodeResult {
+    const { resources, lattice } = this;
+    lattice.setInput(this.listPresses(input), input.context);
+    const ranking = new PathRanking(resources, lattice, input.keys.length);
+    const candidates = new CandidateIterator(
+      ranking,
+      this.reader,
+      resources.learnedWords,
+    );
+    const { first } = candidates;
+    const { keyLabels, rawText, spellingChoices } = this.notation.describeInput(
+      input,
+      {
+        syllableEnds: first === null ? [] : listSyllableEnds(first.path),
+        words: first === null ? [] : first.words,
+      },
+    );
+    return {
+      keyLabels,
+      rawText,
+      spellingChoices,
+      candidates,
+      shouldAutoCommit: false,
+    };
+  }
+
+  learnCommit(commit: Commit): void {
+    learnCommit(this.resources.learnedWords, commit);
+    this.lattice.clearColumns();
+  }
+
+  forgetCandidate({ words }: Candidate): void {
+    this.resources.learnedWords.forgetText(
+      words.map(word => word.text).join(''),
+    );
+    this.lattice.clearColumns();
+  }
+
+  private listPresses({
+    keys,
+    touchOffsets,
+    lockedSpellings,
+  }: DecodeInput): KeyPress[] {
+    const presses = keys
+      .split('')
+      .map((key, index): KeyPress => ({
+        key,
+        touchOffset: touchOffsets[index] ?? null,
+        lock: null,
+      }));
+    let start = 0;
+    for (const spelling of lockedSpellings) {
+      start = skipSeparators(keys, start);
+      const lock = {
+        spelling,
+        start,
+        syllables: this.notation.findLockedSyllables?.(spelling) ?? [],
+      };
+      for (const press of presses.slice(start, start + spelling.length)) {
+        press.lock = lock;
+      }
+      start += spelling.length;
+    }
+    return presses;
+  }
+}

@@ -1,0 +1,159 @@
+import { findLowerBound } from '../../../lexicon/findLowerBound';
+import { NOT_FOUND } from '../../../lexicon/format';
+import { findElement, type LanguageModel } from '../LanguageModel';
+import {
+  BACKOFF_COST_BIAS,
+  COST_BIT_COUNT,
+  MAX_STORED_COST,
+} from '../modelFormat';
+import type { Beam } from './Beam';
+import type { Match, State } from './latticeTypes';
+import { WORD_BONUS, estimateMinWordCost, type WordScorer } from './WordScorer';
+
+/**
+ * Scores the built-in lexicon. The words of a match have consecutive ids, so one binary search finds all of their
+ * n-grams after a state, and the other words follow in the order of their unigram costs.
+ */
+export class RangeScorer implements WordScorer {
+  constructor(private readonly model: LanguageModel) {}
+
+  scoreWords(match: Match, beam: Beam): void {
+    const { model } = this;
+    const {
+      nodeWordStarts,
+      wordCosts,
+      wordBackoffCosts,
+      bigrams,
+      bigramStarts,
+    } = model.sections;
+    const { node, nodeEnd, states } = match;
+    const firstWordId = nodeWordStarts[node];
+    const endWordId = nodeWordStarts[nodeEnd];
+    if (firstWordId === endWordId) {
+      return;
+    }
+    const minUnigramCost =
+      nodeEnd - node === 1
+        ? wordCosts[firstWordId]
+        : this.findMinUnigramCost(match);
+    const minWordCost = estimateMinWordCost(minUnigramCost);
+    const penalty = match.penalty - WORD_BONUS;
+    const startElement = firstWordId << COST_BIT_COUNT;
+    const endElement = endWordId << COST_BIT_COUNT;
+
+    for (let index = 0, count = states.length; index < count; index++) {
+      const state = states[index];
+      const pathCost = state.cost + penalty;
+      if (pathCost + minWordCost >= beam.maxCost) {
+        return;
+      }
+      const bigramPathCost = pathCost + model.getContextBackoffCost(state);
+      const listEnd = bigramStarts[state.wordId + 1];
+      const start = findLowerBound(
+        bigrams,
+        bigramStarts[state.wordId],
+        listEnd,
+        startElement,
+      );
+      const end =
+        start < listEnd && bigrams[start] < endElement
+          ? this.scoreNgrams(match, state, beam, start, listEnd, endElement)
+          : start;
+      const unigramPathCost =
+        bigramPathCost + wordBackoffCosts[state.wordId] - BACKOFF_COST_BIAS;
+      if (unigramPathCost + minUnigramCost < beam.maxCost) {
+        this.scoreUnigrams(match, state, beam, unigramPathCost, start, end);
+      }
+    }
+  }
+
+  private findMinUnigramCost({ node, nodeEnd }: Match): number {
+    const { nodeWordStarts, wordCosts } = this.model.sections;
+    let minCost = MAX_STORED_COST;
+    for (; node < nodeEnd; node++) {
+      // A node without words starts where the next one does, which can only lower the bound.
+      const cost = wordCosts[nodeWordStarts[node]];
+      if (cost < minCost) {
+        minCost = cost;
+      }
+    }
+    return minCost;
+  }
+
+  /** Scores the bigrams from `start` that are below `endElement`, and returns where they end. */
+  private scoreNgrams(
+    match: Match,
+    state: State,
+    beam: Beam,
+    start: number,
+    listEnd: number,
+    endElement: number,
+  ): number {
+    const { bigrams, trigrams, trigramStarts, wordEntries } =
+      this.model.sections;
+    const pathCost = state.cost + match.penalty - WORD_BONUS;
+    const bigramPathCost = pathCost + this.model.getContextBackoffCost(state);
+    let trigram = 0;
+    let trigramEnd = 0;
+    if (state.contextIndex !== NOT_FOUND) {
+      trigramEnd = trigramStarts[state.contextIndex + 1];
+      trigram = findLowerBound(
+        trigrams,
+        trigramStarts[state.contextIndex],
+        trigramEnd,
+        bigrams[start] & ~MAX_STORED_COST,
+      );
+    }
+    // Every trigram has a bigram, and both lists are sorted by word.
+    let trigramWordId =
+      trigram < trigramEnd ? trigrams[trigram] >> COST_BIT_COUNT : NOT_FOUND;
+    let bigram = start;
+    for (; bigram < listEnd; bigram++) {
+      const element = bigrams[bigram];
+      if (element >= endElement) {
+        break;
+      }
+      const wordId = element >> COST_BIT_COUNT;
+      let cost = bigramPathCost + (element & MAX_STORED_COST);
+      if (wordId === trigramWordId) {
+        cost = pathCost + (trigrams[trigram++] & MAX_STORED_COST);
+        trigramWordId =
+          trigram < trigramEnd
+            ? trigrams[trigram] >> COST_BIT_COUNT
+            : NOT_FOUND;
+      }
+      if (cost < beam.maxCost) {
+        beam.addArc(cost, state, match, wordEntries[wordId], null);
+      }
+    }
+    return bigram;
+  }
+
+  /** Scores the words of `match` that are not among the bigrams `bigramStart`..`bigramEnd`. */
+  private scoreUnigrams(
+    match: Match,
+    state: State,
+    beam: Beam,
+    pathCost: number,
+    bigramStart: number,
+    bigramEnd: number,
+  ): void {
+    const { nodeWordStarts, wordCosts, wordEntries, bigrams } =
+      this.model.sections;
+    for (let node = match.node; node < match.nodeEnd; node++) {
+      const endWordId = nodeWordStarts[node + 1];
+      for (let wordId = nodeWordStarts[node]; wordId < endWordId; wordId++) {
+        const cost = pathCost + wordCosts[wordId];
+        if (cost >= beam.maxCost) {
+          break;
+        }
+        if (
+          bigramStart === bigramEnd ||
+          findElement(bigrams, bigramStart, bigramEnd, wordId) === NOT_FOUND
+        ) {
+          beam.addArc(cost, state, match, wordEntries[wordId], null);
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import { NOT_FOUND } from '../../../lexicon/format';
+import type { Edge } from '../graph/graphTypes';
+import type { LearnedWords } from '../learning/LearnedWords';
+import type { Beam } from './Beam';
+import { UNPRUNED, isInitialState, type Arc, type Match } from './latticeTypes';
+import { MIN_WORD_COST, WORD_BONUS } from './WordScorer';
+
+/** The states after which a learned word is scored. */
+const MAX_STATE_COUNT = 3;
+
+/**
+ * Extends `prefix`, a match in the trie of learned words, by `edge`. Adds the words to `beam`, the matches that can
+ * go on to `prefixes`, and the arcs from the first key to `leadingArcs` whether or not the beam has room for them.
+ */
+export function matchLearnedWords(
+  learnedWords: LearnedWords,
+  prefix: Match,
+  edge: Edge,
+  beam: Beam,
+  prefixes: Match[],
+  leadingArcs: Arc[],
+): void {
+  const { states } = prefix;
+  const penalty = prefix.penalty + edge.penalty;
+  const isLeading = isInitialState(states[0]);
+  const minCost =
+    prefix.minCost === UNPRUNED && edge.isExact
+      ? UNPRUNED
+      : states[0].cost + penalty + MIN_WORD_COST;
+  if (minCost >= beam.maxCost) {
+    return;
+  }
+  for (const { start, end } of edge.syllables) {
+    for (let syllableId = start; syllableId < end; syllableId++) {
+      const node = learnedWords.findChild(prefix.node, syllableId);
+      if (node === NOT_FOUND) {
+        continue;
+      }
+      const match = {
+        node,
+        nodeEnd: node + 1,
+        states,
+        penalty,
+        previous: prefix,
+        edge,
+        minCost,
+      };
+      if (learnedWords.hasChildren(node)) {
+        prefixes.push(match);
+      }
+      for (const word of learnedWords.getWords(node)) {
+        for (
+          let index = 0;
+          index < states.length && index < MAX_STATE_COUNT;
+          index++
+        ) {
+          const previous = states[index];
+          const pathCost = previous.cost + penalty - WORD_BONUS;
+          if (!isLeading && pathCost + MIN_WORD_COST >= beam.maxCost) {
+            break;
+          }
+          const cost = pathCost + learnedWords.getCost(previous, word);
+          if (cost < beam.maxCost) {
+            beam.addArc(cost, previous, match, NOT_FOUND, word);
+          }
+          if (isLeading) {
+            leadingArcs.push({ cost, previous, match, entry: NOT_FOUND, word });
+          }
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,225 @@
+import {
+  NOT_FOUND,
+  ROOT_NODE,
+  SYLLABLE_SEPARATOR,
+  UNKNOWN_WORD_ID,
+  convertCostToProbability,
+  convertProbabilityToCost,
+} from '../../../lexicon/format';
+import type { Lexicon } from '../../../lexicon/Lexicon';
+import type { LearnedWord } from '../../../storage/models';
+import type { LearningRepository } from '../../../storage/repositories';
+import type { Word } from '../../InputEngine';
+import type { History, LanguageModel } from '../LanguageModel';
+import type { ModelWord } from '../lattice/latticeTypes';
+import { RecentAssociations } from './RecentAssociations';
+
+/** The rows that are read at the start. An older word is found only when its code is the whole input. */
+const LOADED_WORD_COUNT = 600;
+/** The words are read again when learning has added this many, which bounds the heap. */
+const MAX_WORD_COUNT = 2000;
+
+/** A word's probability grows by `COUNT_WEIGHT` × its count ÷ (all counts + `COUNT_PRIOR`). */
+const COUNT_WEIGHT = 0.05;
+const COUNT_PRIOR = 1000;
+/** An explicit selection counts as this many more uses. */
+const SELECTION_COUNT = 3;
+
+export interface RecentWord extends ModelWord {
+  count: number;
+  /** 0 when the user never preferred it to the first candidate; otherwise greater for a later selection. */
+  selectionOrder: number;
+  /** The cost of its lexicon entry: `Infinity` when it has none, and null until it is first needed. */
+  entryCost: number | null;
+}
+
+interface TrieNode {
+  words: RecentWord[];
+  hasChildren: boolean;
+}
+
+/** The user's recent words in a syllable trie, kept in step with the repository. */
+export class LearnedWords {
+  private nodes: TrieNode[] = [];
+  /** Keyed by parent node × syllable count + syllable id. */
+  private readonly children = new Map<number, number>();
+  private readonly texts = new Set<string>();
+  private associations: RecentAssociations;
+  private totalCount = 0;
+  private lastSelectionOrder = 0;
+
+  constructor(
+    private readonly repository: LearningRepository,
+    private readonly codeSpace: string,
+    private readonly lexicon: Lexicon,
+    private readonly model: LanguageModel,
+  ) {
+    this.associations = new RecentAssociations(repository, model);
+    this.loadWords();
+  }
+
+  isEmpty(): boolean {
+    return this.texts.size === 0;
+  }
+
+  hasText(text: string): boolean {
+    return this.texts.has(text);
+  }
+
+  findChild(node: number, syllableId: number): number {
+    return (
+      this.children.get(node * this.lexicon.syllables.length + syllableId) ??
+      NOT_FOUND
+    );
+  }
+
+  hasChildren(node: number): boolean {
+    return this.nodes[node].hasChildren;
+  }
+
+  getWords(node: number): readonly RecentWord[] {
+    return this.nodes[node].words;
+  }
+
+  /** The cost of `word` after `history`, with the user's own counts added to the model's probability. */
+  getCost(history: History, word: RecentWord): number {
+    const entryCost = word.entryCost ?? this.resolveEntry(word);
+    const count = word.count + (word.selectionOrder > 0 ? SELECTION_COUNT : 0);
+    return convertProbabilityToCost(
+      convertCostToProbability(
+        entryCost + this.model.getContextCost(history, word.wordId),
+      ) +
+        (COUNT_WEIGHT * count) / (this.totalCount + COUNT_PRIOR) +
+        this.associations.getProbability(history.wordId, word.text),
+    );
+  }
+
+  /** The stored words with this code, recent or not. */
+  findStoredWords(code: string): RecentWord[] {
+    return this.isEmpty()
+      ? []
+      : this.repository
+          .findWords(this.codeSpace, code)
+          .map(row => this.findWord(row) ?? convertRow(row));
+  }
+
+  recordWord({ text, code }: Word, isSelected: boolean): void {
+    const { codeSpace } = this;
+    const word =
+      this.findWord({ text, code }) ??
+      this.addWord(
+        this.findStoredWords(code).find(stored => stored.text === text) ??
+          convertRow({ text, code, count: 0, lastSelected: 0 }),
+      );
+    this.repository.recordWord({ codeSpace, code, text, isSelected });
+    word.count++;
+    this.totalCount++;
+    if (isSelected) {
+      word.selectionOrder = ++this.lastSelectionOrder;
+    }
+    if (this.nodes.length + this.texts.size > MAX_WORD_COUNT * 2) {
+      this.loadWords();
+    }
+  }
+
+  /** Mirrors an association that the session stores. */
+  noteAssociation(previous: string, next: string): void {
+    this.associations.addAssociation(previous, next, 1);
+  }
+
+  forgetText(text: string): void {
+    this.repository.forgetWord(text);
+    this.associations = new RecentAssociations(this.repository, this.model);
+    this.loadWords();
+  }
+
+  private loadWords(): void {
+    this.nodes = [{ words: [], hasChildren: false }];
+    this.children.clear();
+    this.texts.clear();
+    this.totalCount = 0;
+    for (const row of this.repository.listRecentWords(
+      this.codeSpace,
+      LOADED_WORD_COUNT,
+    )) {
+      this.addWord(convertRow(row));
+    }
+  }
+
+  private listSyllableIds(code: string): number[] {
+    return code
+      .split(SYLLABLE_SEPARATOR)
+      .map(syllable => this.lexicon.findSyllableId(syllable));
+  }
+
+  findWord({ text, code }: Word): RecentWord | undefined {
+    const node = this.listSyllableIds(code).reduce(
+      (parent, id) => this.findChild(parent, id),
+      ROOT_NODE,
+    );
+    return this.nodes[node]?.words.find(
+      word => word.text === text && word.code === code,
+    );
+  }
+
+  private addWord(word: RecentWord): RecentWord {
+    const syllableIds = this.listSyllableIds(word.code);
+    if (syllableIds.includes(NOT_FOUND)) {
+      return word;
+    }
+    let node = ROOT_NODE;
+    for (const syllableId of syllableIds) {
+      let child = this.findChild(node, syllableId);
+      if (child === NOT_FOUND) {
+        child = this.nodes.push({ words: [], hasChildren: false }) - 1;
+        this.children.set(
+          node * this.lexicon.syllables.length + syllableId,
+          child,
+        );
+        this.nodes[node].hasChildren = true;
+      }
+      node = child;
+    }
+    this.nodes[node].words.push(word);
+    this.texts.add(word.text);
+    this.totalCount += word.count;
+    this.lastSelectionOrder = Math.max(
+      this.lastSelectionOrder,
+      word.selectionOrder,
+    );
+    return word;
+  }
+
+  private resolveEntry(word: RecentWord): number {
+    const { lexicon, model } = this;
+    const { start, end } = lexicon.findEntries(word.code);
+    word.entryCost = Infinity;
+    for (let entry = start; entry < end; entry++) {
+      if (lexicon.hasText(entry, word.text)) {
+        word.wordId = lexicon.getWordId(entry);
+        word.entryCost =
+          lexicon === model.lexicon
+            ? model.getEntryUnigramCost(entry)
+            : lexicon.getCost(entry);
+        break;
+      }
+    }
+    return word.entryCost;
+  }
+}
+
+function convertRow({
+  text,
+  code,
+  count,
+  lastSelected,
+}: Pick<LearnedWord, 'text' | 'code' | 'count' | 'lastSelected'>): RecentWord {
+  return {
+    text,
+    code,
+    wordId: UNKNOWN_WORD_ID,
+    count,
+    selectionOrder: lastSelected,
+    entryCost: null,
+  };
+}

@@ -1,0 +1,56 @@
+/** How widely the decoder searches. Margins and penalties are costs: 25 is a factor of ten in probability. */
+export interface SearchProfile {
+  /** The word arcs that are kept at a vertex. */
+  arcCount: number;
+  /** The distinct histories that continue from a vertex. */
+  stateCount: number;
+  /** The unfinished words that continue from a vertex. */
+  prefixCount: number;
+  /** An arc is dropped when it costs this much more than the best one at its vertex. */
+  exactMargin: number;
+  /** The same for an arc that ends in an inexact edge. */
+  inexactMargin: number;
+  abbreviationPenalty: number;
+  /** An unfinished last syllable costs the lesser of the first, and of the second times the number of keys. */
+  completionPenalty: number;
+  completionPenaltyPerKey: number;
+  /** Whether typo correction covers omitted, doubled and swapped keys as well as substituted ones. */
+  correctsKeySequence: boolean;
+  /** Whether the keys are also read as the initials of one word. */
+  searchesInitials: boolean;
+}
+
+export const LETTER_PROFILE: SearchProfile = {
+  arcCount: 16,
+  stateCount: 8,
+  prefixCount: 16,
+  exactMargin: 70,
+  inexactMargin: 40,
+  abbreviationPenalty: 60,
+  completionPenalty: 75,
+  completionPenaltyPerKey: 30,
+  correctsKeySequence: true,
+  searchesInitials: true,
+};
+
+/** Any two keys spell a syllable, so there is no evidence for an abbreviation or a missing key. */
+export const DOUBLE_PINYIN_PROFILE: SearchProfile = {
+  ...LETTER_PROFILE,
+  abbreviationPenalty: 90,
+  correctsKeySequence: false,
+  searchesInitials: false,
+};
+
+/** Each digit abbreviates some fifty syllables, so abbreviations must stay rare. */
+export const NINE_KEY_PROFILE: SearchProfile = {
+  arcCount: 16,
+  stateCount: 10,
+  prefixCount: 24,
+  exactMargin: 60,
+  inexactMargin: 20,
+  abbreviationPenalty: 90,
+  completionPenalty: 75,
+  completionPenaltyPerKey: 6,
+  correctsKeySequence: false,
+  searchesInitials: false,
+};
