@@ -1,6 +1,5 @@
 import Joi from 'joi';
-import { MAX_CHORD_OUTPUT_LENGTH } from '../engine/chord/chordOutput';
-import { checkChordKeys } from '../engine/chord/checkChordKeys';
+import { createChordSchema } from '../engine/chord/createChordSchema';
 import { BUILTIN_SCHEMES } from '../storage/builtinSchemes';
 import { keyContentSchema } from '../storage/keyContentSchema';
 import {
@@ -98,14 +97,7 @@ const layoutSchema = Joi.object({
   ),
 });
 
-const chordMappingSchema = Joi.object({
-  keys: createCheckSchema<string[]>(
-    createListSchema(Joi.string().length(1), MAX_GRID_INDEX).unique(),
-    keys => checkChordKeys(keys, []) === null,
-  ),
-  output: createLineSchema(MAX_CHORD_OUTPUT_LENGTH),
-  schemeId: idSchema,
-});
+const chordMappingSchema = createChordSchema([]).append({ schemeId: idSchema });
 
 function createPresetTextSchema(maxLength: number): Joi.Schema {
   return createTextSchema(maxLength).when('id', {

@@ -34,7 +34,7 @@ export class KeyboardDatabase implements SqlDatabase {
 
   query<Row>(sql: string, parameters?: readonly SqlValue[]): Row[] {
     try {
-      return this.useConnection(connection =>
+      return this.runConnected(connection =>
         connection.query<Row>(sql, parameters),
       );
     } catch {
@@ -49,11 +49,11 @@ export class KeyboardDatabase implements SqlDatabase {
         `transact: ${this.file.fileName} is read-only`,
       );
     }
-    return this.useConnection(connection => connection.transact(write));
+    return this.runConnected(connection => connection.transact(write));
   }
 
-  private useConnection<Result>(
-    use: (connection: Connection) => Result,
+  private runConnected<Result>(
+    run: (connection: Connection) => Result,
   ): Result {
     const { scheduler } = this.services;
     if (
@@ -67,7 +67,7 @@ export class KeyboardDatabase implements SqlDatabase {
     }
     try {
       this.connection ??= this.connect();
-      return use(this.connection);
+      return run(this.connection);
     } catch (error) {
       const { reason } = toStorageError(error);
       if (reason === 'damaged' || reason === 'newer') {
