@@ -98,15 +98,15 @@ export class ImportController {
     }
   }
 
-  /** Throws when the scheme cannot be deleted. Its files, and a dictionary that no other scheme uses, go afterwards. */
-  deleteScheme(schemeId: string): void {
+  /** Throws when the scheme cannot be deleted. Resolves when its files, and a dictionary that it alone used, are gone. */
+  deleteScheme(schemeId: string): Promise<void> {
     this.services.schemes.deleteScheme(schemeId);
     const { status } = this.store.getState();
     if (status.kind === 'imported') {
       this.dismissOutcome();
     }
     this.onSchemesChange();
-    this.removeStrayFiles();
+    return this.removeStrayFiles();
   }
 
   private async runImport(file: PickedFile): Promise<ImportResult> {

@@ -19,8 +19,8 @@ interface StagedDictionary extends CompiledDictionary {
   id: string | null;
 }
 
-/** What compiling a scheme's own files costs, expressed as a file size for the progress. */
-const SCHEME_BYTE_COUNT = 100_000;
+/** What expanding a phonetic scheme's algebra costs, expressed as a file size for the progress. */
+const SPELLING_BYTE_COUNT = 100_000;
 const NINE_KEY_DIGITS = Array.from('23456789');
 
 /** Plans with the same key share one dictionary. A table's algebra and ranking are compiled into its lexicon. */
@@ -88,12 +88,12 @@ export async function installSchemes(
   const lineReport = createLineReport();
   const dictionaryKeys = plans.map(getDictionaryKey);
   const tasks = task.splitTask(
-    plans.flatMap(({ dictionary }, index) => [
+    plans.flatMap(({ dictionary, engineKind }, index) => [
       typeof dictionary === 'string' ||
       dictionaryKeys.indexOf(dictionaryKeys[index]) < index
         ? 0
         : dictionary.byteCount,
-      SCHEME_BYTE_COUNT,
+      engineKind === 'phonetic' ? SPELLING_BYTE_COUNT : 0,
     ]),
   );
   const dictionaries = new Map<string, StagedDictionary>();

@@ -19,6 +19,7 @@ export interface FileFormat {
 
 const SAMPLE_LINE_COUNT = 200;
 const MAX_TITLE_LINE_COUNT = 10;
+const VALID_LINE_SCORE = 6;
 /** The share of the sample that must have a further column for it to belong to the format. */
 const MIN_COLUMN_SHARE = 0.25;
 
@@ -118,17 +119,19 @@ function listFormats(sample: readonly string[]): RowFormat[] {
       ];
 }
 
-/** A line of ASCII is valid in several formats. The likeliest has a code of letters and a text that is no number. */
+/** A line of ASCII is valid in several formats. The likeliest has a code of letters, a weight, and a text that is no number. */
 function scoreLine(readRow: RowFormat, line: string): number {
   const row = readRow(line);
   if (typeof row === 'string' || typeof parseEntry(row[0]) === 'string') {
     return 0;
   }
-  const [{ code, text }] = row;
+  const [{ code, text, weight }] = row;
   if (!Number.isNaN(parseNumber(text))) {
     return 0;
   }
-  return PLAIN_CODE.test(code) ? 4 : 3;
+  return (
+    VALID_LINE_SCORE + (PLAIN_CODE.test(code) ? 2 : 0) + (weight === '' ? 0 : 1)
+  );
 }
 
 /** Chooses one format for the whole file from its leading `lines`. */

@@ -17,6 +17,8 @@ export function useSchemeImport() {
     isBusy: useStore(controller.state, isImportBusy),
     startImport: () => controller.startImport(),
     /** Throws when the scheme cannot be deleted. */
-    deleteScheme: (scheme: Scheme) => controller.deleteScheme(scheme.id),
+    deleteScheme(scheme: Scheme): void {
+      controller.deleteScheme(scheme.id);
+    },
   };
 }
