@@ -10,13 +10,14 @@ import { KeyboardButton } from '../components/KeyboardButton';
 import { KeyboardText } from '../components/KeyboardText';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { usePalette } from '../usePalette';
+import { useToolsState } from '../useToolsState';
 import { BlockDrag } from './BlockDrag';
 import { CARET_HEIGHT } from './BlockText';
 import { EditableBlock } from './EditableBlock';
 import { InsertableBlock } from './InsertableBlock';
 import { SelectableBlock } from './SelectableBlock';
 import type { Fragment as TextFragment } from './textWindow';
-import { useBufferAction, useBufferState, useToolState } from './useBuffer';
+import { useBufferAction, useBufferState } from './useBuffer';
 import { BLOCK_ROW_HEIGHT, BUFFER_PADDING } from './useBufferHeight';
 import { useTextWindow } from './useTextWindow';
 
@@ -41,7 +42,7 @@ export function BlockList() {
   const currentDraft = useBufferState(state => state.draft);
   const hasHistory = useBufferState(state => state.canUndo || state.canRedo);
   const isEditing = useBufferState(state => state.isEditing);
-  const isSelecting = useToolState(state => usesSelection(state.panel));
+  const isSelecting = useToolsState(state => usesSelection(state.panel));
   const [drag] = useState(() => new BlockDrag());
   const isDragging = useStore(drag.state, state => state.sourceIndex !== null);
 

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../hooks/useStrings';
 import { bufferStrings } from '../../localization/bufferStrings';
 import { KeyboardButton } from '../components/KeyboardButton';
+import { useToolsState } from '../useToolsState';
 import { NoticeText } from './NoticeText';
-import { useBufferAction, useBufferState, useToolState } from './useBuffer';
+import { useBufferAction, useBufferState } from './useBuffer';
 
 /** The Buffer's notice, and the offer to keep a new result. */
 export function BufferStatus() {
@@ -14,7 +15,7 @@ export function BufferStatus() {
   const hasNewResult = useBufferState(
     state => state.draft.resultSourceIds !== undefined,
   );
-  const isToolOpen = useToolState(state => state.panel !== null);
+  const isToolOpen = useToolsState(state => state.panel !== null);
   const offersResult = hasNewResult && !isToolOpen;
 
   const text =

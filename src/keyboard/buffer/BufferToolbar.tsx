@@ -12,8 +12,9 @@ import { KeyboardButton } from '../components/KeyboardButton';
 import type { IconName } from '../components/KeyboardIcon';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useSetting } from '../useSetting';
+import { useToolsState } from '../useToolsState';
 import { SendButton } from './SendButton';
-import { useBufferAction, useBufferState, useToolState } from './useBuffer';
+import { useBufferAction, useBufferState } from './useBuffer';
 import { useBufferLayout } from './useBufferHeight';
 
 const TOOL_ICONS: Record<BufferToolId, IconName> = {
@@ -40,8 +41,8 @@ export function BufferToolbar() {
   const runAction = useBufferAction();
   const enabledTools = useSetting('bufferTools').filter(tool => tool.enabled);
   const hasFullAccess = useStore(services.host, state => state.hasFullAccess);
-  const activeToolId = useToolState(state => getActiveToolId(state.panel));
-  const isSelecting = useToolState(state => usesSelection(state.panel));
+  const activeToolId = useToolsState(state => getActiveToolId(state.panel));
+  const isSelecting = useToolsState(state => usesSelection(state.panel));
   const isEditing = useBufferState(state => state.isEditing);
   const hasBlocks = useBufferState(state => state.draft.blocks.length > 0);
   const canUndo = useBufferState(state => state.canUndo);
@@ -115,7 +116,7 @@ export function BufferToolbar() {
           onPress={() => session.buffer.setEditing(false)}
         />
       ) : (
-        <SendButton isIconOnly={isNarrow} isBlocked={isSelecting} />
+        <SendButton isIconOnly={isNarrow} isBlocked={isSelecting === true} />
       )}
     </View>
   );

@@ -6,7 +6,8 @@ import { useStrings } from '../../hooks/useStrings';
 import { bufferStrings } from '../../localization/bufferStrings';
 import { commonStrings } from '../../localization/commonStrings';
 import { KeyboardButton } from '../components/KeyboardButton';
-import { useBufferAction, useBufferState, useToolState } from './useBuffer';
+import { useToolsState } from '../useToolsState';
+import { useBufferAction, useBufferState } from './useBuffer';
 import { useBufferLayout } from './useBufferHeight';
 
 /** The selected blocks, or else the caret's block. */
@@ -22,7 +23,7 @@ export function EditBar() {
   const common = useStrings(commonStrings);
   const runAction = useBufferAction();
   const state = useBufferState(current => current);
-  const isBlocked = useToolState(({ panel }) => usesSelection(panel));
+  const isBlocked = useToolsState(({ panel }) => usesSelection(panel));
   const hasIcons = useBufferLayout() !== 'narrow';
   const { blocks } = state.draft;
   const ids = getSubjectIds(state);

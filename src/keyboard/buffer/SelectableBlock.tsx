@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { PRESSED_OPACITY } from '../../styles/keyboardMetrics';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
+import { useToolsState } from '../useToolsState';
 import {
   BLOCK_HIT_SLOP,
   BlockFace,
@@ -9,14 +10,14 @@ import {
   useBlockLabel,
   type BlockProps,
 } from './BlockFace';
-import { useBufferState, useToolState } from './useBuffer';
+import { useBufferState } from './useBuffer';
 
 /** While a tool waits, a tap adds this block to its input or takes it out. */
 export const SelectableBlock = memo((blockProps: BlockProps) => {
   const { id } = blockProps.block;
   const { editor } = useKeyboardRuntime().session.buffer;
   const isSelected = useBufferState(state => state.selectedIds.has(id));
-  const isLocked = useToolState(state => state.status === 'waiting');
+  const isLocked = useToolsState(state => state.status === 'waiting');
   return (
     <Pressable
       testID="buffer-block"

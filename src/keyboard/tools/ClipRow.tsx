@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { markLineBreaks } from '../../buffer/lineBreaks';
+import { getClipPreview } from '../../clipboard/getClipPreview';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../localization/commonStrings';
 import { toolStrings } from '../../localization/toolStrings';
@@ -15,8 +15,6 @@ import { KeyboardButton } from '../components/KeyboardButton';
 import { KeyboardText } from '../components/KeyboardText';
 import { usePalette } from '../usePalette';
 import { useTools } from './useTools';
-
-const PREVIEW_LENGTH = 240;
 
 interface ClipRowProps {
   entry: ClipEntry;
@@ -40,7 +38,7 @@ export function ClipRow({ entry, canDelete }: ClipRowProps) {
         onPress={() => runAction(() => tools.addClip(entry))}
       >
         <KeyboardText size={14} numberOfLines={2} style={styles.text}>
-          {markLineBreaks(entry.text.trimStart().slice(0, PREVIEW_LENGTH))}
+          {getClipPreview(entry.text)}
         </KeyboardText>
       </Pressable>
       {isConfirming && (

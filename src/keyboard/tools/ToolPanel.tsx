@@ -3,9 +3,9 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useStrings } from '../../hooks/useStrings';
 import { bufferStrings } from '../../localization/bufferStrings';
 import { getPresetName } from '../../localization/presetStrings';
-import { useToolState } from '../buffer/useBuffer';
 import { PanelFrame } from '../components/PanelFrame';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
+import { useToolsState } from '../useToolsState';
 import { ClipboardPanel } from './ClipboardPanel';
 import { ConsentPanel } from './ConsentPanel';
 import { FailureMessage } from './FailureMessage';
@@ -19,8 +19,8 @@ export function ToolPanel() {
   const { tools } = useKeyboardRuntime();
   const names = useStrings(bufferStrings).tools;
   const { language } = useEnvironment();
-  const panel = useToolState(state => state.panel);
-  if (tools === null || panel === null) {
+  const panel = useToolsState(state => state.panel);
+  if (tools === null || !panel) {
     return null;
   }
 

@@ -10,7 +10,7 @@ import {
   MAX_PRESET_NAME_LENGTH,
 } from '../../storage/limits';
 import type { AiProvider } from '../../storage/models';
-import { countGraphemes } from '../../text/graphemes';
+import { createTextSchema } from '../../storage/textSchemas';
 
 // An error's message is its key in `aiStrings.fieldErrors`.
 
@@ -23,26 +23,22 @@ export interface PresetInput {
   instruction: string;
 }
 
-const requiredText = Joi.string()
+const ERROR_CODES = {
+  'string.empty': 'required',
+  'string.max': 'tooLong',
+  'string.pattern.base': 'invalidKey',
+};
+
+const baseUrlSchema = Joi.string()
   .trim()
-  .messages({ 'string.empty': 'required' });
-
-function createTextSchema(maxLength: number) {
-  return requiredText.custom((text: string, helpers) =>
-    countGraphemes(text) > maxLength
-      ? helpers.message({ custom: 'tooLong' })
-      : text,
-  );
-}
-
-const baseUrlSchema = requiredText.custom((url: string, helpers) => {
-  if (parseProviderUrl(url) !== null) {
-    return url;
-  }
-  return helpers.message({
-    custom: /^https:\/\//i.test(url) ? 'invalidUrl' : 'notHttps',
+  .custom((url: string, helpers) => {
+    if (parseProviderUrl(url) !== null) {
+      return url;
+    }
+    return helpers.message({
+      custom: /^https:\/\//i.test(url) ? 'invalidUrl' : 'notHttps',
+    });
   });
-});
 
 /** The key may stay empty only while the host is that of the `saved` provider. */
 export function createProviderSchema(saved: AiProvider | null) {
@@ -55,12 +51,11 @@ export function createProviderSchema(saved: AiProvider | null) {
     model: createTextSchema(MAX_MODEL_LENGTH),
     apiKey: createTextSchema(MAX_API_KEY_LENGTH)
       .pattern(API_KEY_PATTERN)
-      .messages({ 'string.pattern.base': 'invalidKey' })
       .when('baseUrl', { is: savedHostUrl, then: Joi.allow('') }),
-  });
+  }).messages(ERROR_CODES);
 }
 
 export const presetSchema = Joi.object<PresetInput>({
   name: createTextSchema(MAX_PRESET_NAME_LENGTH),
   instruction: createTextSchema(MAX_PRESET_INSTRUCTION_LENGTH),
-});
+}).messages(ERROR_CODES);

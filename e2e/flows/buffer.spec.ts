@@ -1,0 +1,200 @@
+import {
+  draftThreeBlocks,
+  expectBlocks,
+  getBlocks,
+  getControl,
+  importText,
+  openPreparedPhone,
+  tapControls,
+} from '../support/buffer';
+import { expect, test, type Phone } from '../support/phone';
+
+const HOLD_MS = 1400;
+
+/** The point on the left edge of `character` in the first block that holds it. */
+function getCharacterEdge(phone: Phone, character: string) {
+  return getControl(phone, 'buffer-blocks').evaluate((list, target) => {
+    const walker = document.createTreeWalker(list, NodeFilter.SHOW_TEXT);
+    while (!walker.nextNode()!.textContent!.includes(target)) {}
+    const range = document.createRange();
+    const offset = walker.currentNode.textContent!.indexOf(target);
+    range.setStart(walker.currentNode, offset);
+    range.setEnd(walker.currentNode, offset + 1);
+    const { left, top, height } = range.getBoundingClientRect();
+    return { x: left, y: top + height / 2 };
+  }, character);
+}
+
+test('check 3: holding a block inserts all, sends nothing, and collapses only after the finger lifts', async ({
+  phone,
+  page,
+}) => {
+  await openPreparedPhone(phone);
+  await draftThreeBlocks(phone);
+  await expect(phone.getField('chat')).toHaveValue('');
+
+  await phone.sendTouch('touchStart', [
+    await phone.getCenter(getBlocks(phone).nth(1)),
+  ]);
+  await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
+  await page.waitForTimeout(800);
+  await expect(getControl(phone, 'buffer-panel')).toBeVisible();
+  await phone.sendTouch('touchEnd');
+
+  await expect(getControl(phone, 'buffer-panel')).toBeHidden();
+  await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
+  await expect(page.getByTestId('sent-message')).toHaveCount(0);
+});
+
+test('a tap inserts that block, Send the next, and the last closes the Buffer', async ({
+  phone,
+}) => {
+  await openPreparedPhone(phone);
+  await draftThreeBlocks(phone);
+  await phone.tap(getBlocks(phone).nth(1));
+  await tapControls(phone, 'buffer-send');
+  await expect(phone.getField('chat')).toHaveValue('谢谢，你好，');
+  await tapControls(phone, 'buffer-send');
+  await expect(getControl(phone, 'buffer-panel')).toBeHidden();
+});
+
+test('sliding off Send cancels; holding it shows progress and inserts all', async ({
+  phone,
+  page,
+}) => {
+  await openPreparedPhone(phone);
+  await draftThreeBlocks(phone);
+  const center = await phone.getCenter(getControl(phone, 'buffer-send'));
+  await phone.sendTouch('touchStart', [center]);
+  await expect(getControl(phone, 'buffer-progress')).toBeAttached();
+  await phone.sendTouch('touchMove', [{ x: center.x - 120, y: center.y }]);
+  await page.waitForTimeout(HOLD_MS);
+  await phone.sendTouch('touchEnd');
+  await expect(phone.getField('chat')).toHaveValue('');
+
+  await phone.hold(getControl(phone, 'buffer-send'), HOLD_MS);
+
+  await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
+  await expect(getControl(phone, 'buffer-panel')).toBeHidden();
+});
+
+test('check 10: offline, blocks are typed, dragged, merged, deleted and restored', async ({
+  phone,
+}) => {
+  await openPreparedPhone(phone, { httpMode: 'offline' });
+  await draftThreeBlocks(phone);
+  await tapControls(phone, 'buffer-edit');
+  await getControl(phone, 'buffer-done').waitFor();
+
+  await phone.drag(getBlocks(phone).nth(0), { x: 110, y: 0 });
+  await expectBlocks(phone, ['谢谢，', '你好，', '再见']);
+  await phone.tap(getControl(phone, 'buffer-block-check').nth(1));
+  await phone.tap(getControl(phone, 'buffer-block-check').nth(2));
+  await tapControls(phone, 'buffer-merge');
+  await expectBlocks(phone, ['谢谢，', '你好，再见']);
+  await tapControls(phone, 'buffer-move-earlier', 'buffer-delete');
+  await expectBlocks(phone, ['谢谢，']);
+  await tapControls(phone, 'buffer-undo', 'buffer-undo', 'buffer-redo');
+
+  await expectBlocks(phone, ['你好，再见', '谢谢，']);
+  expect(await phone.getHttpRequests()).toEqual([]);
+});
+
+test('a tap puts the caret between two letters of a wrapped block', async ({
+  phone,
+  page,
+}) => {
+  await openPreparedPhone(phone);
+  await tapControls(phone, 'buffer-toggle');
+  await importText(
+    phone,
+    'The meeting will be in the small room on the fourth floor, by the maZe',
+  );
+  await tapControls(phone, 'buffer-edit');
+  await getControl(phone, 'buffer-done').waitFor();
+
+  await page.touchscreen.tap(
+    ...(Object.values(await getCharacterEdge(phone, 'Z')) as [number, number]),
+  );
+  await expect(getControl(phone, 'buffer-split')).toBeEnabled();
+  await tapControls(phone, 'buffer-split');
+  await phone.typeKeys('hao ');
+
+  await expectBlocks(phone, [
+    'The meeting will be in the small room on the fourth floor, by the ma',
+    '好Ze',
+  ]);
+});
+
+test('check 4: timed insertion inserts the typed blocks and leaves the AI result', async ({
+  phone,
+  page,
+}) => {
+  await openPreparedPhone(phone, {
+    provider: 'consented',
+    settings: { timedInsert: true, timedIntervalSec: 2 },
+  });
+  await draftThreeBlocks(phone);
+  await tapControls(phone, 'buffer-tool-ai', 'preset-polish');
+
+  await expect(getControl(phone, 'buffer-countdown')).toBeVisible();
+  await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
+  await page.waitForTimeout(2500);
+
+  await expectBlocks(phone, ['Result: [AI] 你好，谢谢，再见']);
+});
+
+test('an imported selection is replaced, and the Buffer says so', async ({
+  phone,
+}) => {
+  await openPreparedPhone(phone);
+  await phone.getField('chat').fill('你好。');
+  await phone.getField('chat').selectText();
+  await tapControls(phone, 'buffer-toggle', 'buffer-tool-importField');
+  await expect(getControl(phone, 'buffer-status')).toContainText(
+    'Inserting replaces',
+  );
+
+  await tapControls(
+    phone,
+    'buffer-tool-translate',
+    'tool-run',
+    'buffer-keep-result',
+  );
+  await expectBlocks(phone, ['Result: [en] 你好。']);
+  await tapControls(phone, 'buffer-send');
+
+  await expect(phone.getField('chat')).toHaveValue('[en] 你好。');
+});
+
+test('a full Buffer draws a window of its blocks and refuses more', async ({
+  phone,
+}) => {
+  await openPreparedPhone(phone);
+  await tapControls(phone, 'buffer-toggle');
+  await importText(phone, '今天下午三点开会吧。'.repeat(2000));
+  await expect(getBlocks(phone)).toHaveCount(60);
+  await expect(getBlocks(phone).last()).toBeInViewport();
+
+  await phone.typeKeys('hao ');
+
+  await expect(getControl(phone, 'buffer-status')).toContainText('20,000');
+  await expect(getControl(phone, 'composition')).toContainText('hao');
+});
+
+test("the toolbar follows the user's order and toggles", async ({ phone }) => {
+  await openPreparedPhone(phone, {
+    settings: {
+      bufferTools: [
+        { id: 'clipboard', enabled: true },
+        { id: 'ai', enabled: false },
+        { id: 'importField', enabled: true },
+        { id: 'translate', enabled: false },
+      ],
+    },
+  });
+  await tapControls(phone, 'buffer-toggle');
+  const buttons = phone.keyboard.getByTestId(/^buffer-tool-/);
+  await expect(buttons).toHaveCount(2);
+  await expect(buttons.first()).toHaveAccessibleName('Clipboard');
+});
