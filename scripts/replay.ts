@@ -38,7 +38,7 @@ runCommand(async () => {
     );
     host.hideKeyboard();
     if (!options.learn) {
-      appStorage.learning.clearLearnedData();
+      appStorage.learnedWords.clearWords();
     }
     scheduler.advanceTime(KEY_INTERVAL_MS);
   }

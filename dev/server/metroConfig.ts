@@ -7,6 +7,7 @@ export function createPreviewConfig(
   port: number,
 ): ConfigT {
   return mergeConfig(getDefaultConfig(projectRoot), {
+    watchFolders: [projectRoot],
     server: { port },
     reporter: { update() {} },
     serializer: {

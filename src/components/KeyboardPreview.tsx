@@ -31,6 +31,8 @@ interface KeyboardPreviewProps {
   schemeId?: string;
   /** Unsaved keys that replace the stored custom layout. */
   customKeys?: readonly LayoutKey[];
+  /** Opens the Buffer, for the settings that change it. */
+  showsBuffer?: boolean;
 }
 
 function PreviewField({ textProxy }: { textProxy: MemoryTextProxy }) {
@@ -65,6 +67,7 @@ function PreviewField({ textProxy }: { textProxy: MemoryTextProxy }) {
 export function KeyboardPreview({
   schemeId,
   customKeys,
+  showsBuffer,
 }: KeyboardPreviewProps) {
   const services = useAppServices();
   const storage = useAppStorage();
@@ -93,8 +96,11 @@ export function KeyboardPreview({
       currentSchemeId: schemeId ?? settings.currentSchemeId,
     });
     runtime.session.start();
+    if (showsBuffer) {
+      runtime.session.openBuffer();
+    }
     return () => runtime.session.end();
-  }, [runtime, settings, schemes, schemeId]);
+  }, [runtime, settings, schemes, schemeId, showsBuffer]);
 
   return (
     <View
@@ -105,7 +111,7 @@ export function KeyboardPreview({
       ]}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <PreviewField textProxy={textProxy} />
+      {!(showsBuffer && isLandscape) && <PreviewField textProxy={textProxy} />}
       {width > 0 && (
         <KeyboardProvider runtime={runtime}>
           <Keyboard customKeys={customKeys} />

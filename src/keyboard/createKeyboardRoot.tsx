@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { KeyboardServices } from '../services/Services';
 import { createKeyboardRuntime } from './createKeyboardRuntime';
 import { Keyboard } from './Keyboard';
@@ -10,8 +11,15 @@ export function createKeyboardRoot(services: KeyboardServices): ComponentType {
   return function KeyboardRoot() {
     return (
       <KeyboardProvider runtime={runtime}>
-        <Keyboard />
+        <View style={styles.root}>
+          <Keyboard />
+        </View>
       </KeyboardProvider>
     );
   };
 }
+
+const styles = StyleSheet.create({
+  // The host's height follows the content's a frame later; anchored at the bottom, the keys stay under the finger.
+  root: { flex: 1, justifyContent: 'flex-end' },
+});

@@ -1,5 +1,6 @@
 import type { EnglishInput } from '../engine/english/EnglishInput';
 import type { TouchOffset } from '../engine/InputEngine';
+import type { FieldTraits } from '../services/TextProxy';
 import { EMPTY_COMPOSITION, type CompositionState } from './sessionState';
 import type { TypingMode } from './TypingMode';
 import type { TypingOutput } from './TypingOutput';
@@ -12,12 +13,13 @@ export class EnglishTyping implements TypingMode {
   constructor(
     private readonly input: EnglishInput,
     private readonly output: TypingOutput,
+    private readonly correctsTypos: boolean,
   ) {}
 
   typeCharacter(character: string, touchOffset: TouchOffset | null): void {
     this.input.typeCharacter(
       this.output,
-      this.output.getTraits(),
+      this.getTraits(),
       character,
       touchOffset ?? undefined,
     );
@@ -25,11 +27,11 @@ export class EnglishTyping implements TypingMode {
   }
 
   deleteBackward(): void {
-    this.input.deleteBackward(this.output, this.output.getTraits());
+    this.input.deleteBackward(this.output, this.getTraits());
   }
 
   selectCandidate(index: number): void {
-    this.input.selectSuggestion(this.output, this.output.getTraits(), index);
+    this.input.selectSuggestion(this.output, this.getTraits(), index);
   }
 
   forgetCandidate(index: number): void {
@@ -37,7 +39,7 @@ export class EnglishTyping implements TypingMode {
   }
 
   finishWord(): void {
-    this.input.finishWord(this.output, this.output.getTraits());
+    this.input.finishWord(this.output, this.getTraits());
   }
 
   resetContext(): void {
@@ -46,7 +48,7 @@ export class EnglishTyping implements TypingMode {
   }
 
   shouldCapitalize(): boolean {
-    return this.input.shouldCapitalize(this.output, this.output.getTraits());
+    return this.input.shouldCapitalize(this.output, this.getTraits());
   }
 
   getState(): CompositionState {
@@ -55,13 +57,21 @@ export class EnglishTyping implements TypingMode {
     }
     const { kind, candidates, correctionIndex } = this.input.getSuggestions(
       this.output,
-      this.output.getTraits(),
+      this.getTraits(),
     );
     return {
       ...EMPTY_COMPOSITION,
       candidateKind: kind,
       candidates,
       highlightedIndex: correctionIndex,
+    };
+  }
+
+  private getTraits(): FieldTraits {
+    const traits = this.output.getTraits();
+    return {
+      ...traits,
+      allowsCorrection: traits.allowsCorrection && this.correctsTypos,
     };
   }
 }

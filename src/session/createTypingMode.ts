@@ -41,7 +41,11 @@ export function createTypingMode(
     emojiVersion: dependencies.getEmojiVersion(),
   };
   if (scheme.kind === 'english') {
-    return new EnglishTyping(new EnglishInput(sources), output);
+    return new EnglishTyping(
+      new EnglishInput(sources),
+      output,
+      scheme.correctsTypos,
+    );
   }
   const settings = storage.settings.getState();
   const scriptConverter = createScriptConverter(lexicons, settings);

@@ -48,6 +48,7 @@ textarea {
   flex: none;
   display: flex;
   flex-direction: column;
+  justify-content: flex-end;
   overflow: hidden;
   user-select: none;
 }
