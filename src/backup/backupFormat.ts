@@ -15,6 +15,8 @@ import {
 } from './backupSchema';
 
 const BYTE_ORDER_MARK = /^\ufeff/;
+const OPENING_BRACE = 0x7b;
+const MAX_ASCII_BYTE = 0x7f;
 
 /** Leaves out any learned row that `decodeBackup` would refuse, so that one odd row cannot spoil the file. */
 export function encodeBackup(data: UserData, createdAt: number): Uint8Array {
@@ -34,7 +36,10 @@ function decodeText(bytes: Uint8Array): string {
   try {
     return utf8toString(bytes).replace(BYTE_ORDER_MARK, '');
   } catch {
-    throw new BackupError('notUtf8');
+    // A complete backup ends in ASCII, so a last byte outside it belongs to a character that was cut.
+    const isCutOff =
+      bytes[0] === OPENING_BRACE && bytes[bytes.length - 1] > MAX_ASCII_BYTE;
+    throw new BackupError(isCutOff ? 'incomplete' : 'notUtf8');
   }
 }
 

@@ -107,3 +107,14 @@ test('a damaged history can be removed, and affects nothing else', async () => {
   expect(listTexts(app)).toEqual([]);
   expect(app.schemes.listSchemes()).toHaveLength(7);
 });
+
+test('a restored entry returns to its position', async () => {
+  const { app } = await createStorageFixture();
+  ['a', 'b', 'c'].forEach(app.clipboard.addEntry);
+  const entry = app.clipboard.listEntries()[1];
+  app.clipboard.deleteEntry(entry.id);
+
+  app.clipboard.restoreEntry(entry);
+
+  expect(listTexts(app)).toEqual(['c', 'b', 'a']);
+});

@@ -86,13 +86,17 @@ test.each([true, false])(
   'a merge that stops at any write counts once (next start with Full Access: %s)',
   async hasFullAccess => {
     const interruptedTotals = new Set<number>();
-    for (let writeCount = 0; writeCount < 150; writeCount++) {
+    let isInterrupted = true;
+    for (let writeCount = 0; isInterrupted; writeCount++) {
       const { app, device } = await createStorageFixture();
       typeGreeting(device, true);
       typeGreeting(device, false);
       const keyboard = startKeyboard(device, true);
+      const onWrite = jest.fn();
+      device.fileSystem.subscribe(onWrite);
       device.fileSystem.failWritesAfter(writeCount);
       keyboard.close();
+      isInterrupted = onWrite.mock.calls.length === writeCount;
       device.fileSystem.clearFaults();
       interruptedTotals.add(getTotalCharacterCount(app));
 
