@@ -10,9 +10,16 @@ async function loadDictionaries(): Promise<Map<string, ArrayBuffer>> {
   return new Map(await Promise.all(fileNames.map(loadFile)));
 }
 
-async function loadIconFont(): Promise<void> {
-  document.fonts.add(
-    await new FontFace('Ionicons', 'url(/Ionicons.ttf)').load(),
+async function loadFonts(): Promise<void> {
+  const fonts = [
+    new FontFace('Ionicons', 'url(/Ionicons.ttf)'),
+    // Inter stands in for the phone's system font, under the name that follows Apple's in react-native-web's font stack.
+    new FontFace('Segoe UI', 'url(/inter-latin-wght-normal.woff2)', {
+      weight: '100 900',
+    }),
+  ];
+  await Promise.all(
+    fonts.map(async font => document.fonts.add(await font.load())),
   );
 }
 
@@ -21,7 +28,7 @@ export async function loadAssets() {
   const [sqlite3, dictionaries] = await Promise.all([
     sqlite3InitModule(),
     loadDictionaries(),
-    loadIconFont(),
+    loadFonts(),
   ]);
   return { sqlite3, dictionaries };
 }

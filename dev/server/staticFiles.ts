@@ -14,9 +14,10 @@ const STATIC_DIRECTORIES = [
   'dict',
   'node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm',
   'node_modules/@react-native-vector-icons/ionicons/fonts',
+  'node_modules/@fontsource-variable/inter/files',
 ];
 
-/** Serves the pages, the dictionaries with their index, SQLite and the icon font at the root path. */
+/** Serves the pages, the dictionaries with their index, SQLite and the fonts at the root path. */
 export function createStaticMiddleware(projectRoot: string): Middleware[] {
   const serveDictionaryIndex: Middleware = (request, response, next) => {
     if (request.url !== '/dictionaries.json') {

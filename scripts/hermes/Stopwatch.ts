@@ -32,23 +32,34 @@ export function summarizeDurations(durationsMs: readonly number[]) {
 export class Stopwatch {
   private spinSamples: number[] = [];
   private spinsPerMs = 0;
-  private measurementCount = 0;
+  private measurementCount = CALIBRATION_INTERVAL;
 
   measureMs(operation: () => void): number {
-    if (this.measurementCount % CALIBRATION_INTERVAL === 0) {
+    return this.measureEachMs([null], operation)[0];
+  }
+
+  /** Each run starts on the tick that ended the one before, which halves the time spent waiting. */
+  measureEachMs<Item>(
+    items: readonly Item[],
+    operation: (item: Item) => void,
+  ): number[] {
+    if (this.measurementCount >= CALIBRATION_INTERVAL) {
       this.calibrate();
+      this.measurementCount = 0;
     }
-    this.measurementCount += 1;
+    this.measurementCount += items.length;
 
     countSpinsUntilTick(Date.now());
-    const startTime = Date.now();
-    operation();
-    const endTime = Date.now();
-    const unusedFraction = Math.min(
-      countSpinsUntilTick(endTime) / this.spinsPerMs,
-      1,
-    );
-    return endTime + 1 - startTime - unusedFraction;
+    return items.map(item => {
+      const startTime = Date.now();
+      operation(item);
+      const endTime = Date.now();
+      const unusedFraction = Math.min(
+        countSpinsUntilTick(endTime) / this.spinsPerMs,
+        1,
+      );
+      return endTime + 1 - startTime - unusedFraction;
+    });
   }
 
   /** The processor's speed drifts, so the rate is the median of the latest samples. */
