@@ -9,12 +9,18 @@ import {
 import { NOTICE_HEIGHT, NoticeStrip, useNotice } from './bar/NoticeStrip';
 import { BufferPanel } from './buffer/BufferPanel';
 import { useBufferHeight } from './buffer/useBufferHeight';
+import { EmojiPanel } from './emoji/EmojiPanel';
+import {
+  EMOJI_SEARCH_BAR_HEIGHT,
+  EmojiSearchBar,
+} from './emoji/EmojiSearchBar';
 import { useKeyboardRuntime } from './KeyboardRuntime';
 import { KeysArea } from './keys/KeysArea';
 import { KeySurface } from './keys/KeySurface';
 import { CandidatePanel } from './panels/CandidatePanel';
 import { SettingsPanel } from './panels/SettingsPanel';
 import { SymbolPanel } from './panels/SymbolPanel';
+import { StatisticsPanel } from './statistics/StatisticsPanel';
 import {
   SurfaceContext,
   useMode,
@@ -36,7 +42,11 @@ interface KeyboardProps {
 type VisiblePanel = PanelId | 'tool';
 
 /** These have no use for the bar, so they take its row for their header. */
-const PANELS_WITHOUT_BAR: readonly VisiblePanel[] = ['symbols', 'settings'];
+const PANELS_WITHOUT_BAR: readonly VisiblePanel[] = [
+  'symbols',
+  'settings',
+  'emoji',
+];
 
 function useVisiblePanel(): VisiblePanel | null {
   const panel = useViewState(state => state.panel);
@@ -60,9 +70,9 @@ function Panel({ id }: { id: VisiblePanel }) {
     case 'settings':
       return <SettingsPanel />;
     case 'emoji':
-      return null;
+      return <EmojiPanel onClose={() => view.closePanel()} />;
     case 'statistics':
-      return null;
+      return <StatisticsPanel onClose={() => view.closePanel()} />;
   }
 }
 
@@ -80,7 +90,7 @@ function KeyboardStack({ customKeys }: KeyboardProps) {
   const height =
     (notice === null ? 0 : NOTICE_HEIGHT) +
     useBufferHeight() +
-    (isSearching ? 0 : 0) +
+    (isSearching ? EMOJI_SEARCH_BAR_HEIGHT : 0) +
     (isEditingComposition ? COMPOSITION_EDITOR_HEIGHT : 0) +
     barHeight +
     keysHeight;
@@ -94,7 +104,7 @@ function KeyboardStack({ customKeys }: KeyboardProps) {
     <View testID="keyboard" style={{ height, backgroundColor: background }}>
       {notice && <NoticeStrip {...notice} />}
       <BufferPanel />
-
+      {isSearching && <EmojiSearchBar />}
       {isEditingComposition && <CompositionEditor />}
       {hasBar && <Bar showsSuggestions={panel === null} />}
       {panel === null ? (

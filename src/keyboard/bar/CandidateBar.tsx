@@ -10,6 +10,7 @@ import { useMode, useSurface } from '../Surface';
 import { usePalette } from '../usePalette';
 import { CandidateStrip } from './CandidateStrip';
 import { CompositionText } from './CompositionText';
+import { EdgeFade } from './EdgeFade';
 
 /** The composition over its candidates, or suggestions with a way to dismiss them. */
 export const CandidateBar = memo(function CandidateBarView({
@@ -35,6 +36,7 @@ export const CandidateBar = memo(function CandidateBarView({
   return (
     <>
       <CandidateStrip textSize={textSize} />
+      <EdgeFade />
       {isComposing && !hasCandidates && (
         <KeyboardText
           size={14}

@@ -118,7 +118,7 @@ export const ShortcutBar = memo(function ShortcutBarView() {
             isIconOnly ||
             !(hasRoomForLabels || (icon === PRESET_ICON && hasSeveralPresets))
           }
-          variant={isActive(action) ? 'primary' : 'key'}
+          variant={isActive(action) ? 'primary' : 'fill'}
           isSelected={isActive(action)}
           isDimmed={isDimmed}
           accessibilityHint={isDimmed ? strings.needsFullAccess : undefined}

@@ -88,6 +88,12 @@ export function RolloverPressable({
     }
   }
 
+  function handleRelease(event: GestureResponderEvent) {
+    // The touch must not also press a view that takes this one's place.
+    event.preventDefault();
+    completePress();
+  }
+
   function handleAction({ nativeEvent }: AccessibilityActionEvent) {
     return nativeEvent.actionName === 'longpress'
       ? longPress?.run()
@@ -113,7 +119,7 @@ export function RolloverPressable({
       onResponderGrant={handleGrant}
       onResponderStart={handleStart}
       onResponderMove={handleMove}
-      onResponderRelease={completePress}
+      onResponderRelease={handleRelease}
       onResponderTerminate={cancelPress}
     />
   );

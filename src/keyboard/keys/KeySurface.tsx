@@ -80,9 +80,12 @@ export function KeySurface({ customKeys, keyboardHeight }: KeySurfaceProps) {
 
   function getHint(key: PositionedKey): string {
     // In a chord scheme a slide up is a chord, so the key shows its sound instead of a symbol.
-    return layout.acceptsChords && getKeyHalf(key.id) !== null
-      ? actions.getChordTable().getTapSound(key.id)
-      : key.swipeOutput;
+    if (!layout.acceptsChords || getKeyHalf(key.id) === null) {
+      return key.swipeOutput;
+    }
+    const sound = actions.getChordTable().getTapSound(key.id);
+    // A blank hint keeps the label level with its neighbours.
+    return sound === key.label || sound === '' ? ' ' : sound;
   }
 
   const globeKey = layout.keys.find(key => key.type === 'globe');

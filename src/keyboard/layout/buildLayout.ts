@@ -86,10 +86,16 @@ function addExtraKeys(
   extraKeys: string,
   columnCount: number,
 ): Key[][] {
-  const presentIds = new Set(rows.flat().map(key => key.id));
+  const keys = rows.flat();
   const missingKeys = [...new Set(extraKeys)]
-    .filter(output => !presentIds.has(output))
-    .map(output => buildKey({ output }));
+    .filter(
+      output =>
+        !keys.some(key => key.type === 'character' && key.output === output),
+    )
+    .map(output => ({
+      ...buildKey({ output }),
+      id: keys.some(key => key.id === output) ? `extra${output}` : output,
+    }));
   const topRow =
     missingKeys.length > MAX_INLINE_EXTRA_KEY_COUNT
       ? missingKeys.splice(0, columnCount)

@@ -11,6 +11,7 @@ import {
   type Settings,
   type ShortcutAction,
 } from '../../storage/settings';
+import { PANEL_MARGIN } from '../../styles/keyboardMetrics';
 import { getFirstGrapheme } from '../../text/graphemes';
 import { runShortcut, SHORTCUT_ICONS } from '../bar/shortcuts';
 import { KeyboardButton } from '../components/KeyboardButton';
@@ -36,6 +37,9 @@ const KEYBOARD_HEIGHTS: readonly Settings['keyboardHeight'][] = [
   'large',
 ];
 const MIN_WIDE_PANEL_WIDTH = 600;
+const GRID_PADDING = 5;
+/** A cut tile shows that the row scrolls. */
+const PARTIAL_TILE_RATIO = 0.7;
 
 function getNextValue<Value>(values: readonly Value[], value: Value): Value {
   return values[(values.indexOf(value) + 1) % values.length];
@@ -59,9 +63,14 @@ export function SettingsPanel() {
   const activeSchemes = useMode(mode => mode.activeSchemes);
   const schemeId = useMode(mode => mode.scheme.id);
   const hasFullAccess = useStore(services.host, state => state.hasFullAccess);
-  const columnCount = useStore(services.host, state =>
-    state.width < MIN_WIDE_PANEL_WIDTH ? 4 : 8,
-  );
+  const width = useStore(services.host, state => state.width);
+  const columnCount = width < MIN_WIDE_PANEL_WIDTH ? 4 : 8;
+  const gridWidth = width - 2 * (PANEL_MARGIN + GRID_PADDING);
+  const tileWidth = Math.floor(gridWidth / columnCount);
+  const schemeTileWidth =
+    activeSchemes.length > columnCount
+      ? gridWidth / (columnCount + PARTIAL_TILE_RATIO)
+      : tileWidth;
   const [explainsHaptics, setExplainsHaptics] = useState(false);
   const updateSettings = (patch: Partial<Settings>) =>
     storage.settings.updateSettings(patch);
@@ -154,16 +163,6 @@ export function SettingsPanel() {
     },
   ];
 
-  function renderTiles(tiles: Tile[]) {
-    return (
-      <View style={styles.grid}>
-        {tiles.map(tile => (
-          <SettingsTile key={tile.id} {...tile} columnCount={columnCount} />
-        ))}
-      </View>
-    );
-  }
-
   if (explainsHaptics) {
     return (
       <PanelFrame
@@ -196,18 +195,31 @@ export function SettingsPanel() {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.content}
       >
-        {renderTiles(schemeTiles)}
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+        >
+          {schemeTiles.map(tile => (
+            <SettingsTile key={tile.id} {...tile} width={schemeTileWidth} />
+          ))}
+        </ScrollView>
         <View
           style={[styles.separator, { backgroundColor: palette.separator }]}
         />
-        {renderTiles(settingTiles)}
+        <View style={styles.grid}>
+          {settingTiles.map(tile => (
+            <SettingsTile key={tile.id} {...tile} width={tileWidth} />
+          ))}
+        </View>
       </ScrollView>
     </PanelFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 5, paddingBottom: 4 },
+  content: { paddingHorizontal: GRID_PADDING, paddingBottom: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   separator: { height: 1, marginHorizontal: 3, marginVertical: 4 },
 });

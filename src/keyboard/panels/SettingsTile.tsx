@@ -30,8 +30,8 @@ export function SettingsTile({
   isChecked,
   isDimmed,
   onPress,
-  columnCount,
-}: Tile & { columnCount: number }) {
+  width,
+}: Tile & { width: number }) {
   const palette = usePalette();
   const feedback = useFeedback();
   const checkedColors =
@@ -53,7 +53,7 @@ export function SettingsTile({
       }}
       style={({ pressed }) => [
         styles.target,
-        { width: `${100 / columnCount}%` },
+        { width },
         pressed && styles.pressed,
         isDimmed && styles.dimmed,
       ]}

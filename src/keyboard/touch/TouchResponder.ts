@@ -1,10 +1,14 @@
 import type {
   GestureResponderEvent,
   GestureResponderHandlers,
-  NativeTouchEvent,
 } from 'react-native';
 import type { Point } from '../layout/keyGeometry';
 import type { TouchTracker } from './TouchTracker';
+
+interface Finger {
+  id: number;
+  position: Point;
+}
 
 /**
  * Feeds React Native's responder events to the tracker. Android sends every finger to the first finger's view, with
@@ -13,6 +17,7 @@ import type { TouchTracker } from './TouchTracker';
 export class TouchResponder {
   /** The page position of the keys' top left corner. */
   private origin: Point | null = null;
+  private endedFingers: Finger[] = [];
 
   readonly handlers: GestureResponderHandlers = {
     onStartShouldSetResponder: () => true,
@@ -23,18 +28,32 @@ export class TouchResponder {
         x: touch.pageX - touch.locationX,
         y: touch.pageY - touch.locationY,
       });
-      this.tracker.cancelTouches();
+      this.cancelTouches();
       // Keeps a native ancestor from intercepting the touches.
       return true;
     },
-    onResponderStart: event =>
-      this.forEachTouch(event, (id, position) => this.beginTouch(id, position)),
-    onResponderMove: event =>
-      this.forEachTouch(event, (id, position) =>
+    onResponderStart: event => {
+      this.applyEnds();
+      this.listFingers(event).forEach(finger => this.beginTouch(finger));
+    },
+    onResponderMove: event => {
+      this.applyEnds();
+      this.listFingers(event).forEach(({ id, position }) =>
         this.tracker.moveTouch(id, position),
-      ),
-    onResponderEnd: event => this.handleEnd(event),
-    onResponderTerminate: () => this.tracker.cancelTouches(),
+      );
+    },
+    // A cancelled touch also sends this event, directly before `onResponderTerminate`, so an end waits for a microtask.
+    onResponderEnd: event => {
+      this.applyEnds();
+      this.endedFingers = this.listFingers(event);
+      Promise.resolve().then(() => this.applyEnds());
+    },
+    onResponderRelease: event => {
+      // The touch must not also press a view that takes the keys' place.
+      event.preventDefault();
+      this.applyEnds();
+    },
+    onResponderTerminate: () => this.cancelTouches(),
   };
 
   constructor(private readonly tracker: TouchTracker) {}
@@ -45,38 +64,38 @@ export class TouchResponder {
 
   /** For a finger that lands on a key while another view is the responder, which may be gone before it lifts. */
   tapAtTouchDown(event: GestureResponderEvent): void {
-    this.forEachTouch(event, (id, position) => {
-      this.beginTouch(id, position);
-      this.tracker.endTouch(id, position);
+    this.listFingers(event).forEach(finger => {
+      this.beginTouch(finger);
+      this.tracker.endTouch(finger.id, finger.position);
     });
   }
 
-  private beginTouch(id: number, position: Point): void {
+  private beginTouch({ id, position }: Finger): void {
     // A further finger on the bar is reported here too.
     if (position.y >= 0) {
       this.tracker.beginTouch(id, position);
     }
   }
 
-  private handleEnd(event: GestureResponderEvent): void {
-    this.forEachTouch(event, (id, position) =>
-      this.tracker.endTouch(id, position),
-    );
+  private applyEnds(): void {
+    this.endedFingers
+      .splice(0)
+      .forEach(({ id, position }) => this.tracker.endTouch(id, position));
   }
 
-  private forEachTouch(
-    { nativeEvent }: GestureResponderEvent,
-    callback: (id: number, position: Point) => void,
-  ): void {
+  private cancelTouches(): void {
+    this.endedFingers = [];
+    this.tracker.cancelTouches();
+  }
+
+  private listFingers({ nativeEvent }: GestureResponderEvent): Finger[] {
     const { origin } = this;
-    if (origin !== null) {
-      nativeEvent.changedTouches.forEach(
-        ({ identifier, pageX, pageY }: NativeTouchEvent) =>
-          callback(Number(identifier), {
-            x: pageX - origin.x,
-            y: pageY - origin.y,
-          }),
-      );
+    if (origin === null) {
+      return [];
     }
+    return nativeEvent.changedTouches.map(({ identifier, pageX, pageY }) => ({
+      id: Number(identifier),
+      position: { x: pageX - origin.x, y: pageY - origin.y },
+    }));
   }
 }

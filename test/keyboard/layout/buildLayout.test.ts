@@ -104,3 +104,13 @@ test('many extra keys get a row of their own', () => {
     'a s d f g h j k l ;',
   ]);
 });
+
+test('an extra key is added when a custom key took its place', () => {
+  const customKeys = [
+    { row: 3, col: 2, label: '~', output: '~', swipeOutput: '' },
+  ];
+
+  expect(
+    listRows(buildLayout('standard', { customKeys, extraKeys: ',' }))[1],
+  ).toBe('a s d f g h j k l ,');
+});

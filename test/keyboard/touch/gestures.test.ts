@@ -38,7 +38,7 @@ describe('long press', () => {
   test.each([
     ['e', { x: 0 }, ['longPress', 'alternate 3']],
     ['e', { x: 76 }, ['longPress', 'alternate é']],
-    ['o', { x: -38 }, ['longPress', 'alternate ò']],
+    ['o', { x: -38 }, ['longPress', 'alternate ō']],
     ['e', { y: 70 }, ['longPress']],
   ])('on %s, then a move by %j, gives %j', (keyId, offset, expectedEvents) => {
     const { press, moveBy, lift, scheduler, listEvents } = createTouchFixture();

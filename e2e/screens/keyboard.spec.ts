@@ -1,0 +1,179 @@
+import { hintStrings } from '../../src/localization/hintStrings';
+import { THEME_IDS, type Settings } from '../../src/storage/settings';
+import { test, type OpenOptions, type Phone } from '../support/phone';
+
+const LONG_PRESS_MS = 700;
+
+/** Each scene starts from the idle Full Pinyin keyboard in an empty chat field. */
+const SCENES: Record<string, (phone: Phone) => Promise<unknown>> = {
+  async idle() {},
+  async composing(phone) {
+    await phone.typeKeys('jintianwanshangchishenme');
+    await pressKeys(phone, 'b');
+  },
+  async suggestions(phone) {
+    await phone.typeKeys('jintian ');
+  },
+  async candidates(phone) {
+    await phone.typeKeys('shijian');
+    await tapControls(phone, 'candidates-expand');
+  },
+  async compositionCaret(phone) {
+    await phone.typeKeys('nihaoshijie');
+    await tapControls(phone, 'composition-key-3');
+  },
+  async alternates(phone) {
+    await pressKeys(phone, 'u');
+    await phone.page.waitForTimeout(LONG_PRESS_MS);
+  },
+  async english(phone) {
+    await tapControls(phone, 'key-language');
+    await phone.typeKeys('see you tomor');
+  },
+  numbers: phone => tapControls(phone, 'key-numbers'),
+  numberPad: phone => tapControls(phone, 'key-numbers', 'key-numberPad'),
+  symbols: phone => tapControls(phone, 'key-numbers', 'key-symbols'),
+  settings: phone => tapControls(phone, 'pet'),
+  nineKeyIdle: phone => tapControls(phone, 'pet', 'scheme-t9'),
+  async nineKey(phone) {
+    await tapControls(phone, 'pet', 'scheme-t9');
+    await phone.typeKeys('64426');
+  },
+  async wubiLookup(phone) {
+    await tapControls(phone, 'pet', 'scheme-wubi86');
+    await phone.typeKeys('zganga');
+  },
+  async chord(phone) {
+    await tapControls(phone, 'pet', 'scheme-chord');
+    await pressKeys(phone, 'd', 'k');
+  },
+  emoji: phone => tapControls(phone, 'shortcut-emoji'),
+  statistics: phone => tapControls(phone, 'pet', 'setting-statistics'),
+  oneHanded: phone => tapControls(phone, 'pet', 'setting-oneHanded'),
+};
+
+const SCENES_WITH_HELD_KEYS = ['composing', 'alternates', 'chord'];
+
+const RARE_SCENES: typeof SCENES = {
+  hint: phone => tapControls(phone, 'key-numbers'),
+  recentSymbolsEmpty: phone =>
+    tapControls(phone, 'key-numbers', 'key-symbols', 'symbol-category-recent'),
+  async nineKeyCandidates(phone) {
+    await SCENES.nineKey(phone);
+    await tapControls(phone, 'candidates-expand');
+  },
+  async longComposition(phone) {
+    await phone.typeKeys(
+      'womenmingtianxiawusandianzaigongsimenkoujianmianranhouqu',
+    );
+  },
+  async forget(phone) {
+    await phone.typeKeys('shijian');
+    await tapControls(phone, 'candidate-2');
+    await phone.typeKeys('shijian');
+    await phone.hold(phone.keyboard.getByTestId('candidate-0'), LONG_PRESS_MS);
+  },
+  async capsLock(phone) {
+    await tapControls(phone, 'key-language');
+    const shift = await phone.getCenter(phone.getKey('shift'));
+    await Promise.all(
+      [0, 1].flatMap(() => [
+        phone.sendTouch('touchStart', [shift]),
+        phone.sendTouch('touchEnd'),
+      ]),
+    );
+  },
+  email: phone => phone.focusField('email'),
+  async password(phone) {
+    await phone.setControls({ platform: 'android' });
+    await phone.focusField('password');
+  },
+  async noFullAccess(phone) {
+    await phone.setControls({
+      platform: 'ios',
+      hasFullAccess: false,
+      needsGlobeKey: false,
+    });
+    await phone.focusField('chat');
+  },
+  hapticsExplanation: phone => tapControls(phone, 'pet', 'setting-haptics'),
+};
+
+const SIZES: Record<string, OpenOptions> = {
+  320: { width: 320, height: 568, language: 'en' },
+  390: { width: 390, height: 844, language: 'zh-Hans' },
+  landscape: { width: 844, height: 390, language: 'zh-Hant' },
+};
+
+async function tapControls(phone: Phone, ...testIds: string[]) {
+  for (const testId of testIds) {
+    await phone.tap(phone.keyboard.getByTestId(testId));
+  }
+}
+
+async function pressKeys(phone: Phone, ...keyIds: string[]) {
+  const points = await Promise.all(
+    keyIds.map(async (keyId, id) => ({
+      id,
+      ...(await phone.getCenter(phone.getKey(keyId))),
+    })),
+  );
+  await phone.sendTouch('touchStart', points);
+}
+
+async function saveScenes(
+  phone: Phone,
+  directory: string,
+  scenes: typeof SCENES,
+  settings: Partial<Settings> = {},
+) {
+  for (const [name, showScene] of Object.entries(scenes)) {
+    await phone.writeStorage(
+      (storage, patch) => {
+        storage.schemes.updateScheme('chord', { active: true });
+        storage.settings.updateSettings(patch);
+      },
+      {
+        currentSchemeId: 'pinyin',
+        oneHandedSide: 'off',
+        dismissedHints: name === 'hint' ? [] : Object.keys(hintStrings.en),
+        ...settings,
+      },
+    );
+    await (await phone.focusField('chat')).fill('');
+    await showScene(phone);
+    const clip = (await phone.keyboard.boundingBox())!;
+    await phone.page.screenshot({
+      path: `e2e/screenshots/keyboard/${directory}/${name}.png`,
+      clip,
+    });
+    if (SCENES_WITH_HELD_KEYS.includes(name)) {
+      await phone.sendTouch('touchCancel');
+    }
+  }
+}
+
+for (const [sizeName, options] of Object.entries(SIZES)) {
+  for (const theme of THEME_IDS) {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      test(`keyboard ${sizeName} ${theme} ${colorScheme}`, async ({
+        phone,
+      }) => {
+        await phone.open({ ...options, colorScheme });
+        await saveScenes(phone, `${sizeName}-${theme}-${colorScheme}`, SCENES, {
+          theme,
+        });
+      });
+    }
+  }
+
+  test(`keyboard ${sizeName} rare states`, async ({ phone }) => {
+    await phone.open(options);
+    await saveScenes(phone, `${sizeName}-rare`, RARE_SCENES);
+  });
+}
+
+test('keyboard tablet', async ({ phone }) => {
+  await phone.open({ width: 820, height: 1180 });
+  await saveScenes(phone, 'tablet', SCENES);
+});

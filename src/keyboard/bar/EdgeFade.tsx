@@ -1,0 +1,34 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { usePalette } from '../usePalette';
+
+const WIDTH = 20;
+
+/** Fades out the row that scrolls before it, so that a cut item reads as more to come. */
+export function EdgeFade() {
+  const { background } = usePalette();
+  const gradientId = useId();
+  return (
+    <View style={styles.fade}>
+      <Svg width={WIDTH} height="100%" aria-hidden>
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+            <Stop offset="0" stopColor={background} stopOpacity={0} />
+            <Stop offset="1" stopColor={background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={WIDTH} height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: {
+    width: WIDTH,
+    marginLeft: -WIDTH,
+    alignSelf: 'stretch',
+    pointerEvents: 'none',
+  },
+});
