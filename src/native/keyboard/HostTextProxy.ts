@@ -27,6 +27,8 @@ export class HostTextProxy implements TextProxy {
   private fieldId = NO_FIELD_ID;
   private lastEditId = 0;
   private hostContext = EMPTY_CONTEXT;
+  /** The `lastEditId` of the snapshot that `hostContext` came from. */
+  private hostEditId = 0;
 
   constructor(private readonly nativeModule: Spec) {
     nativeModule.onSnapshot(snapshot => this.applySnapshot(snapshot));
@@ -85,17 +87,21 @@ export class HostTextProxy implements TextProxy {
       // The edits that this snapshot lacks will cause another one.
       return;
     }
+    const isConfirmation =
+      snapshot.lastEditId > this.hostEditId &&
+      isConsistentContext(snapshot, this.getContext());
     // A host that exposes no text, or that refused an edit, repeats its previous context.
     const isExternalChange =
-      !isSameContext(snapshot, this.hostContext) &&
-      !isConsistentContext(snapshot, this.getContext());
+      !isConfirmation && !isSameContext(snapshot, this.hostContext);
     this.adoptContext(snapshot);
     if (isExternalChange) {
       this.emitEvent('textChange');
     }
   }
 
-  private adoptContext({ before, selected, after }: TextContext): void {
+  private adoptContext(snapshot: FieldSnapshot): void {
+    const { before, selected, after } = snapshot;
+    this.hostEditId = snapshot.lastEditId;
     this.hostContext = { before, selected, after };
     this.localField.setText(
       before + selected + after,
