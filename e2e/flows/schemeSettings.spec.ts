@@ -10,7 +10,7 @@ async function toggleSwitches(page: Page, ...names: string[]) {
 
 async function editKey(page: Page, label: string, output: string) {
   await pressButtons(page, `Edit key ${label}`);
-  await page.getByLabel('Output', { exact: true }).fill(output);
+  await page.getByRole('textbox', { name: 'Output' }).fill(output);
   await pressButtons(page, 'Apply');
 }
 

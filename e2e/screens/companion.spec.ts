@@ -87,7 +87,7 @@ async function captureSchemes({
   await pressButtons(page, schemesStrings[language].editKeys);
   await save('layout-editor');
   await pressButtons(page, editor.editKey('q'));
-  await page.getByLabel(editor.output, { exact: true }).fill('好的');
+  await page.getByRole('textbox', { name: editor.output }).fill('好的');
   await page.getByLabel(editor.swipeOutput).fill('12345');
   await phone.hideKeyboard();
   await pressButtons(page, editor.apply);
