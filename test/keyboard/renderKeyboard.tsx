@@ -27,6 +27,7 @@ export function sendKeyEvents(keyId: string, ...eventNames: string[]) {
     eventNames.forEach(name =>
       handlers[`onResponder${name}`]({
         nativeEvent: { changedTouches: [touch] },
+        preventDefault() {},
       }),
     ),
   );
