@@ -27,7 +27,9 @@ interface SourceEmoji {
   skins?: SourceEmoji[];
 }
 
-const LOCALES = ['en', 'zh', 'zh-hant'];
+/** Its names are loose (你好 for the Vulcan salute), so they rank as keywords do. */
+const SECONDARY_LOCALE = 'zh-hant';
+const LOCALES = ['en', 'zh', SECONDARY_LOCALE];
 /** Skin tone and hair swatches, which are not typed on their own. */
 const COMPONENT_GROUP = 2;
 /** A name that contains the keyword ranks by its length, up to this; all of them precede the mere keywords. */
@@ -41,6 +43,8 @@ const VARIATION_SELECTOR = /\ufe0f/g;
 const POPULAR_EMOJI = Array.from(
   '😂❤🤣👍😭🙏😘🥰😍😊🎉😁😄🥺😅🔥🤗😆🤔👏😉🙂😎👌💪😢😳🥳🙄😋😱😡😴🌹🎂🎁👋🤝✅💯⭐☀🌙🐶🐱🐷☕🍺🍚🚗✈🏠💰',
 );
+
+const UNNAMED_RANK = POPULAR_EMOJI.length + MAX_NAME_RANK + 1;
 
 const { category, skinTones, keyword, fragment } = EMOJI_CODE_PREFIXES;
 
@@ -60,8 +64,13 @@ function listFragments(term: string): string[] {
 }
 
 /** The emoji that `term` names comes first, then the popular ones, then those with `term` in a short name. */
-function rankTerm(term: string, name: string, emoji: string): number {
-  if (term === name) {
+function rankTerm(
+  term: string,
+  name: string,
+  emoji: string,
+  isPrimary: boolean,
+): number {
+  if (term === name && isPrimary) {
     return 0;
   }
   const popularIndex = POPULAR_EMOJI.indexOf(
@@ -71,12 +80,9 @@ function rankTerm(term: string, name: string, emoji: string): number {
     return 1 + popularIndex;
   }
   const nameLength = HAN_TEXT.test(name) ? name.length : name.split(' ').length;
-  return (
-    POPULAR_EMOJI.length +
-    (name.includes(term)
-      ? Math.min(nameLength, MAX_NAME_RANK)
-      : MAX_NAME_RANK + 1)
-  );
+  return name.includes(term)
+    ? POPULAR_EMOJI.length + Math.min(nameLength, MAX_NAME_RANK)
+    : UNNAMED_RANK;
 }
 
 export function buildEmojiLexicon(): Uint8Array {
@@ -111,8 +117,16 @@ export function buildEmojiLexicon(): Uint8Array {
     readEmoji(locale).forEach((emoji, index, all) => {
       const name = normalizeTerm(emoji.label).replace(FLAG_PREFIX, '');
       for (const term of [name, ...(emoji.tags ?? []).map(normalizeTerm)]) {
-        const cost = rankTerm(term, name, emoji.emoji) * all.length + index;
-        addEmoji(keyword + term, emoji, cost);
+        const rank = rankTerm(
+          term,
+          name,
+          emoji.emoji,
+          locale !== SECONDARY_LOCALE,
+        );
+        const cost = rank * all.length + index;
+        // One character is too vague to offer an obscure emoji for (毛 is a keyword of the llama).
+        const isVague = term.length === 1 && rank === UNNAMED_RANK;
+        addEmoji((isVague ? fragment : keyword) + term, emoji, cost);
         listFragments(term).forEach(part =>
           addEmoji(fragment + part, emoji, cost),
         );

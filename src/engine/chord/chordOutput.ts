@@ -1,15 +1,14 @@
 import { PINYIN_SYLLABLES } from '../pinyin/spellings/syllables';
 import { getZiranmaCodes } from '../pinyin/spellings/ziranma';
 
+/** In graphemes. */
 export const MAX_CHORD_OUTPUT_LENGTH = 100;
 
 /** Ziranma writes both `lo` and `luo` as `lo`; the later, more common syllable names the code. */
 const SYLLABLES_BY_CODE = new Map(
-  [...PINYIN_SYLLABLES]
-    .sort()
-    .flatMap(syllable =>
-      getZiranmaCodes(syllable).map(code => [code, syllable] as const),
-    ),
+  PINYIN_SYLLABLES.flatMap(syllable =>
+    getZiranmaCodes(syllable).map(code => [code, syllable] as const),
+  ),
 );
 
 /** Whether `output` composes a syllable. Any other output is inserted as it is. */

@@ -1,4 +1,4 @@
-import { getMirroredKey, type KeyboardHalf } from './chordKeys';
+import { getMirroredKey } from './chordKeys';
 
 /** Stands for the missing initial of syllables such as `an`. */
 export const ZERO_INITIAL = '∅';
@@ -15,7 +15,6 @@ export type ChordSchemeId = (typeof CHORD_SCHEME_IDS)[number];
 
 export interface ChordScheme {
   id: ChordSchemeId;
-  initialHalf: KeyboardHalf;
   initials: readonly ChordGesture[];
   finals: readonly ChordGesture[];
 }
@@ -33,7 +32,6 @@ function defineGestures(soundsByKeys: Record<string, string>): ChordGesture[] {
  */
 const NATURAL_CODE: ChordScheme = {
   id: 'naturalCode',
-  initialHalf: 'left',
   initials: defineGestures({
     q: 'q',
     w: 'w',
@@ -102,7 +100,6 @@ function mirrorGesture({ keys, sounds }: ChordGesture): ChordGesture {
 
 const MIRRORED_NATURAL_CODE: ChordScheme = {
   id: 'naturalCodeMirrored',
-  initialHalf: 'right',
   initials: NATURAL_CODE.initials.map(mirrorGesture),
   finals: NATURAL_CODE.finals.map(mirrorGesture),
 };

@@ -32,6 +32,10 @@ export class EmojiIndex {
     return this.listEmoji(category + name);
   }
 
+  hasSkinTones(emoji: string): boolean {
+    return this.listEmoji(skinTones + emoji, 1).length > 0;
+  }
+
   /** `skinTone` 0, and a tone that `emoji` lacks, give `emoji` itself. */
   applySkinTone(emoji: string, skinTone: number): string {
     return this.listEmoji(skinTones + emoji)[skinTone - 1] ?? emoji;

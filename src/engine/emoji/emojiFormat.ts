@@ -16,8 +16,6 @@ export const EMOJI_CATEGORIES = [
 ] as const;
 export type EmojiCategory = (typeof EMOJI_CATEGORIES)[number];
 
-export const SKIN_TONE_COUNT = 5;
-
 /** A code is one of these prefixes followed by its subject. */
 export const EMOJI_CODE_PREFIXES = {
   /** A category's emoji, in display order. */

@@ -1,11 +1,11 @@
 import { SEPARATOR_KEY } from '../InputEngine';
+import { listLetterSpellings } from '../pinyin/spellings/fullPinyin';
 import { PINYIN_SYLLABLES } from '../pinyin/spellings/syllables';
 
 const MAX_SYLLABLE_LENGTH = 'zhuang'.length;
 
 const SPELLINGS = new Set([
-  ...PINYIN_SYLLABLES,
-  ...PINYIN_SYLLABLES.map(syllable => syllable.replace('ve', 'ue')),
+  ...PINYIN_SYLLABLES.flatMap(listLetterSpellings),
   SEPARATOR_KEY,
 ]);
 

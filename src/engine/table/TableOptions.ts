@@ -14,7 +14,7 @@ export interface TableOptions {
   makesSentences: boolean;
   /** Entries of at least this cost are rare: they follow the completions. */
   rareEntryCost: number;
-  /** Converts keys to the form that the composition and the comments show, such as Cangjie's radicals. */
+  /** Converts keys to the form that comments show, such as Cangjie's radicals. */
   formatCode: (code: string) => string;
 }
 

@@ -10,19 +10,6 @@ import { makeSentence } from './makeSentence';
 /** Bounds the lookups of leading codes. No shape code is longer. */
 const MAX_LEADING_CODE_LENGTH = 12;
 
-function formatKeyLabels(
-  keys: string,
-  formatCode: (code: string) => string,
-): string[] {
-  const labels = Array.from(formatCode(keys));
-  // A format that changes the length cannot be divided among the keys, so the last key takes the rest.
-  return Array.from(keys, (_, index) =>
-    index === keys.length - 1
-      ? labels.slice(index).join('')
-      : (labels[index] ?? ''),
-  );
-}
-
 /** The engine of shape codes: Wubi, Cangjie and text dictionaries. */
 export function createTableEngine(sources: CodeTableSources): InputEngine {
   const { lexicon, options } = sources;
@@ -53,7 +40,7 @@ export function createTableEngine(sources: CodeTableSources): InputEngine {
     shouldCommitBefore: (key, keys) =>
       !options.makesSentences && table.isCodeFinished(keys, key),
     decode: ({ keys }) => ({
-      keyLabels: formatKeyLabels(keys, options.formatCode),
+      keyLabels: Array.from(keys),
       rawText: keys,
       candidates: prependCandidates(
         table.findMatches(keys),
