@@ -16,7 +16,7 @@ export const backupStrings = defineStrings({
       'A backup never holds your API key, AI provider, clipboard history or imported schemes. It isn’t encrypted, so keep it somewhere private.',
     waitingForFullAccess:
       'Words and counts that the keyboard gathers without Full Access stay with it, and are missing from a backup.',
-    confirmTitle: (date: string) => `Restore the backup of ${date}?`,
+    confirmTitle: 'Restore this backup?',
     contents: (phraseCount: number, wordCount: number) =>
       `${phraseCount} ${phraseCount === 1 ? 'phrase' : 'phrases'} and ${wordCount} learned ${wordCount === 1 ? 'word' : 'words'}`,
     confirm: 'Restore',
@@ -55,7 +55,7 @@ export const backupStrings = defineStrings({
       '备份不包含 API 密钥、AI 服务商、剪贴板历史和导入的方案。文件未加密，请妥善保管。',
     waitingForFullAccess:
       '没有完全访问时，键盘学到的词和字数只保存在键盘里，不会包含在备份中。',
-    confirmTitle: date => `恢复${date}的备份？`,
+    confirmTitle: '恢复这份备份？',
     contents: (phraseCount, wordCount) =>
       `${phraseCount} 条短语，${wordCount} 个已学词汇`,
     confirm: '恢复',
@@ -87,7 +87,7 @@ export const backupStrings = defineStrings({
       '備份不包含 API 金鑰、AI 服務商、剪貼簿記錄和匯入的方案。檔案未加密，請妥善保管。',
     waitingForFullAccess:
       '沒有完整取用時，鍵盤學到的詞和字數只保存在鍵盤裡，不會包含在備份中。',
-    confirmTitle: date => `要還原${date}的備份嗎？`,
+    confirmTitle: '要還原這份備份嗎？',
     contents: (phraseCount, wordCount) =>
       `${phraseCount} 則片語，${wordCount} 個已學詞彙`,
     confirm: '還原',

@@ -1,4 +1,4 @@
-import { upsertRows } from './activity/activityRows';
+import { selectAllRows, upsertRows } from './activity/activityRows';
 import {
   ASSOCIATION_TABLE,
   DAILY_COUNT_TABLE,
@@ -59,9 +59,9 @@ export function exportUserData(
       .listPhrases()
       .map(({ code, text }) => ({ code, text })),
     presets: ai.listPresets(),
-    learnedWords: database.query('SELECT * FROM learnedWords'),
-    learnedAssociations: database.query('SELECT * FROM learnedAssociations'),
-    dailyCounts: database.query('SELECT * FROM dailyCounts'),
+    learnedWords: selectAllRows(database, WORD_TABLE),
+    learnedAssociations: selectAllRows(database, ASSOCIATION_TABLE),
+    dailyCounts: selectAllRows(database, DAILY_COUNT_TABLE),
   };
 }
 

@@ -1,10 +1,24 @@
 import type { SqlDatabase, Transaction } from '../database/SqlDatabase';
 import type { ActivityTable } from './activityTables';
 
-// Rows cross into SQLite as one JSON parameter, since a call into the native driver costs more than a row.
+// Many rows cross the driver as one JSON value, which costs far less than binding or reading each field.
 
 function formatJsonColumns(columns: readonly string[]): string {
   return columns.map(column => `value ->> '${column}'`).join(', ');
+}
+
+export function selectAllRows<Row>(
+  database: SqlDatabase,
+  { name, keyColumns, sumColumns, maxColumns }: ActivityTable<Row>,
+): Row[] {
+  const properties = [...keyColumns, ...sumColumns, ...maxColumns].map(
+    column => `'${column}', ${column}`,
+  );
+  return database
+    .query<{ json: string }>(
+      `SELECT json_group_array(json_object(${properties.join(', ')})) AS json FROM ${name}`,
+    )
+    .flatMap(({ json }) => JSON.parse(json));
 }
 
 /** Returns the stored rows that have the keys of `rows`. */

@@ -20,7 +20,10 @@ export function createLearnedWordRepository(
   return {
     searchWords: (searchText, limit) =>
       database.query<LearnedWord>(
-        `SELECT * FROM learnedWords WHERE ${SEARCH_CONDITION} ORDER BY lastUsed DESC LIMIT ?2`,
+        // The subquery scans only the time index, which holds the key columns too.
+        `SELECT * FROM learnedWords WHERE (codeSpace, code, text) IN (
+           SELECT codeSpace, code, text FROM learnedWords WHERE ${SEARCH_CONDITION} ORDER BY lastUsed DESC LIMIT ?2
+         ) ORDER BY lastUsed DESC`,
         [searchText, limit],
       ),
 

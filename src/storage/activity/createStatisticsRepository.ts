@@ -2,8 +2,9 @@ import type { Scheduler } from '../../services/Scheduler';
 import { formatLocalDate } from '../formatLocalDate';
 import type { DailyStat } from '../models';
 import type { StatisticsRepository } from '../repositories';
+import { selectAllRows } from './activityRows';
 import type { ActivityStore } from './ActivityStore';
-import type { DailyCount } from './activityTables';
+import { DAILY_COUNT_TABLE, type DailyCount } from './activityTables';
 
 function groupByDate(counts: readonly DailyCount[]): DailyStat[] {
   const statByDate = new Map<string, DailyStat>();
@@ -42,9 +43,7 @@ export function createStatisticsRepository(
       groupByDate(
         store
           .getSources()
-          .flatMap(({ database }) =>
-            database.query<DailyCount>('SELECT * FROM dailyCounts'),
-          )
+          .flatMap(({ database }) => selectAllRows(database, DAILY_COUNT_TABLE))
           .concat(store.pending.dailyCounts.listRows()),
       ),
   };

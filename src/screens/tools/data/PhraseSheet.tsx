@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
   suggestions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
   },
 });

@@ -101,8 +101,8 @@ export function useBackup() {
       day: 'numeric',
     });
     const isConfirmed = await requestConfirmation({
-      title: strings.confirmTitle(date),
-      message: `${contents}\n\n${strings.restoreMessage}`,
+      title: strings.confirmTitle,
+      message: `${date}\n${contents}\n\n${strings.restoreMessage}`,
       confirmLabel: strings.confirm,
     });
     if (!isConfirmed) {
