@@ -15,16 +15,7 @@ import { typingGuideStrings } from '../../src/localization/typingGuideStrings';
 import type { Language } from '../../src/services/Environment';
 import { openTab, pressButtons, waitForTransition } from '../support/companion';
 import { test, type OpenOptions, type Phone } from '../support/phone';
-
-const VARIANTS = [
-  ...(['en', 'zh-Hans'] as const).flatMap(language =>
-    (['light', 'dark'] as const).flatMap(colorScheme => [
-      { language, colorScheme, width: 390, height: 844 },
-      { language, colorScheme, width: 320, height: 568 },
-    ]),
-  ),
-  { language: 'zh-Hant', colorScheme: 'light', width: 844, height: 390 },
-] satisfies OpenOptions[];
+import { SCREEN_VARIANTS } from '../support/screenVariants';
 
 interface Tour {
   phone: Phone;
@@ -133,7 +124,7 @@ async function captureStorageError({ phone, page, open, save }: Tour) {
   await save('storage-error');
 }
 
-for (const variant of VARIANTS) {
+for (const variant of SCREEN_VARIANTS) {
   const { language, colorScheme, width } = variant;
   const suffix = `${language}-${colorScheme}-${width}`;
   for (const capture of [

@@ -106,14 +106,14 @@ function ConfirmationDialog({
           )}
           <View style={styles.buttons}>
             <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              onPress={() => resolve(true)}
-            />
-            <Button
               label={cancelLabel ?? strings.cancel}
               variant="secondary"
               onPress={() => resolve(false)}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={() => resolve(true)}
             />
           </View>
         </Card>
@@ -137,5 +137,10 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
     borderRadius: RADIUS.xl,
   },
-  buttons: { gap: SPACING.sm, marginTop: SPACING.md },
+  // Cancel is drawn last but comes first in focus order.
+  buttons: {
+    flexDirection: 'column-reverse',
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+  },
 });

@@ -1,12 +1,9 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState, type ReactNode } from 'react';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import { RADIUS, SPACING } from '../styles/metrics';
 import { Icon, type IconName } from './Icon';
-import { InSheetContext } from './Sheet';
-
-export type Focusable = Pick<TextInput, 'focus'>;
 
 interface InputBoxProps extends TextInputProps {
   icon?: IconName;
@@ -14,7 +11,7 @@ interface InputBoxProps extends TextInputProps {
   hasError?: boolean;
   /** True when the box lies on the page instead of a card. */
   isOnPage?: boolean;
-  inputRef?(input: Focusable | null | undefined): void;
+  inputRef?: Ref<TextInput>;
 }
 
 /** The frame and text style that every text input shares. */
@@ -31,8 +28,10 @@ export function InputBox({
 }: InputBoxProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the system keyboard only for its own input component.
-  const Input = useContext(InSheetContext) ? BottomSheetTextInput : TextInput;
+  const sheet = useBottomSheetInternal(true);
+  // A sheet moves above the system keyboard only while it knows that the focused input is its own.
+  const setSheetTarget = (target: number | undefined) =>
+    sheet?.animatedKeyboardState.set(state => ({ ...state, target }));
   const backgroundColor = isOnPage ? colors.card : colors.controlFill;
   const focusColor = isFocused ? colors.primaryText : backgroundColor;
   return (
@@ -46,16 +45,18 @@ export function InputBox({
       ]}
     >
       {icon && <Icon name={icon} size={18} color={colors.secondaryText} />}
-      <Input
+      <TextInput
         placeholderTextColor={colors.secondaryText}
         {...inputProps}
         ref={inputRef}
         onFocus={event => {
           setIsFocused(true);
+          setSheetTarget(event.nativeEvent.target);
           onFocus?.(event);
         }}
         onBlur={event => {
           setIsFocused(false);
+          setSheetTarget(undefined);
           onBlur?.(event);
         }}
         style={[
@@ -87,8 +88,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     paddingVertical: 10,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
 });

@@ -15,6 +15,7 @@ import {
   useListContentStyle,
 } from '../hooks/useListContentStyle';
 import { MAX_CONTENT_WIDTH, SPACING } from '../styles/metrics';
+import { PreviewDock } from './PreviewDock';
 
 export interface ScreenContentProps {
   /** False when the children hold their own list. */
@@ -37,7 +38,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const contentStyle = useListContentStyle();
-  const pinnedStyle = { paddingBottom: Math.max(useBottomInset(), SPACING.sm) };
+  const paddingBottom = Math.max(useBottomInset(), SPACING.sm);
   const isSplit = Boolean(preview) && frame.width > frame.height;
   return (
     <KeyboardAvoidingView
@@ -71,13 +72,11 @@ export function ScreenFrame({
               children
             )}
             {footer ? (
-              <View style={[styles.footer, pinnedStyle]}>{footer}</View>
+              <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
             ) : null}
           </View>
           {preview ? (
-            <View style={[styles.preview, isSplit && styles.fill, pinnedStyle]}>
-              {preview}
-            </View>
+            <PreviewDock isBesideContent={isSplit}>{preview}</PreviewDock>
           ) : null}
         </View>
       </View>
@@ -94,10 +93,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
-  },
-  preview: {
-    justifyContent: 'flex-end',
-    paddingHorizontal: SPACING.sm,
-    paddingTop: SPACING.xs,
   },
 });

@@ -4,13 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  useCallback,
-  useEffect,
-  useRef,
-  type ReactNode,
-} from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import {
   useSafeAreaFrame,
@@ -24,8 +18,6 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../styles/metrics';
 import { AppText } from './AppText';
 import { useDiscardConfirmation } from './ConfirmationProvider';
 import { IconButton } from './IconButton';
-
-export const InSheetContext = createContext(false);
 
 interface SheetProps {
   isOpen: boolean;
@@ -97,12 +89,14 @@ export function Sheet({
       <BottomSheetBackdrop
         {...backdropProps}
         accessible={false}
+        opacity={1}
+        style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
       />
     ),
-    [hasUnsavedChanges],
+    [colors, hasUnsavedChanges],
   );
 
   return (
@@ -142,7 +136,7 @@ export function Sheet({
               onPress={requestClose}
             />
           </View>
-          <InSheetContext value>{children}</InSheetContext>
+          {children}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

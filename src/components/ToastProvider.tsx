@@ -76,12 +76,12 @@ function ToastBar({ toast, onDismiss }: { toast: Toast; onDismiss(): void }) {
         onUndo ? null : styles.passive,
         {
           marginBottom: insets.bottom + BOTTOM_OFFSET,
-          backgroundColor: tone ? colors.errorFill : colors.toast,
+          backgroundColor: colors.toast,
           boxShadow: colors.floatingShadow,
         },
       ]}
     >
-      {tone && <Icon name="alert-circle" color={colors.onToast} />}
+      {tone && <Icon name="alert-circle" color={colors.toastError} />}
       <AppText style={[styles.message, { color: colors.onToast }]}>
         {message}
       </AppText>

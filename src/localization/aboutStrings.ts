@@ -13,15 +13,6 @@ export const aboutStrings = defineStrings({
     dictionariesNote:
       'The bundled dictionaries are compiled from these sources and remain under their licences.',
     software: 'Open-source software',
-    uses: {
-      pinyin: 'Pinyin words and language model',
-      words: 'Additional words',
-      readings: 'Readings',
-      wubi: 'Wubi 86 codes',
-      script: 'Traditional conversion',
-      english: 'English words',
-      emoji: 'Emoji names',
-    },
   },
   'zh-Hans': {
     title: '关于',
@@ -34,15 +25,6 @@ export const aboutStrings = defineStrings({
     dictionaries: '词库',
     dictionariesNote: '内置词库由以上来源编译而成，仍适用各自的许可证。',
     software: '开源软件',
-    uses: {
-      pinyin: '拼音词库与语言模型',
-      words: '补充词汇',
-      readings: '读音',
-      wubi: '五笔 86 编码',
-      script: '简繁转换',
-      english: '英文单词',
-      emoji: '表情名称',
-    },
   },
   'zh-Hant': {
     title: '關於',
@@ -55,14 +37,5 @@ export const aboutStrings = defineStrings({
     dictionaries: '詞庫',
     dictionariesNote: '內建詞庫由以上來源編譯而成，仍適用各自的授權條款。',
     software: '開放原始碼軟體',
-    uses: {
-      pinyin: '拼音詞庫與語言模型',
-      words: '補充詞彙',
-      readings: '讀音',
-      wubi: '五筆 86 編碼',
-      script: '簡繁轉換',
-      english: '英文單字',
-      emoji: '表情符號名稱',
-    },
   },
 });

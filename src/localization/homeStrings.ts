@@ -12,7 +12,7 @@ export const homeStrings = defineStrings({
     output: 'Output',
     simplified: 'Simplified',
     traditional: 'Traditional',
-    region: 'Character forms',
+    region: 'Region',
     taiwan: 'Taiwan',
     hongKong: 'Hong Kong',
     haptics: 'Haptics',

@@ -19,7 +19,7 @@ export const layoutEditorStrings = defineStrings({
     lineBreak: 'Line breaks and tabs aren’t allowed.',
     missingTitle: 'This layout can’t be saved yet',
     missingKeys: (outputs: string) =>
-      `No key types ${outputs}. Make it the output of another key.`,
+      `No key types ${outputs}. Give it to another key.`,
     saved: 'Layout saved',
     reset: 'Reset to default',
     resetTitle: 'Reset this layout?',

@@ -13,7 +13,7 @@ export const toolsStrings = defineStrings({
       translate: { name: 'Translate', caption: 'On the device, never online' },
       ai: {
         name: 'AI presets',
-        caption: 'Polish or rewrite with your own service',
+        caption: 'Polish, rewrite and more',
       },
       clipboard: { name: 'Clipboard', caption: 'Paste, or reuse a saved clip' },
       importField: {
@@ -31,7 +31,7 @@ export const toolsStrings = defineStrings({
     addShortcut: (name: string) => `Add ${name}`,
     removeShortcut: (name: string) => `Remove ${name}`,
     timedInsertion: 'Timed insertion',
-    timedInsertionCaption: 'Insert typed blocks one by one, hands-free',
+    timedInsertionCaption: 'Typed blocks go in one by one',
     timedInsertionHint:
       'The countdown restarts with each key you press. Translations, AI results, clips and imported text always wait for your tap, and nothing is ever sent.',
     interval: 'Interval',

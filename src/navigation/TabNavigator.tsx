@@ -67,5 +67,11 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2 },
-  label: { marginTop: 2, fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  label: {
+    marginTop: 2,
+    fontFamily: 'System',
+    fontSize: 11,
+    lineHeight: 14,
+    fontWeight: '600',
+  },
 });

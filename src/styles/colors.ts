@@ -19,9 +19,11 @@ const LIGHT_COLORS = {
   toast: '#1F2937',
   onToast: '#F9FAFB',
   toastAction: '#A8C7FF',
+  toastError: '#FCA5A5',
   backdrop: 'rgba(11, 18, 32, 0.45)',
   cardShadow: '0 3px 8px rgba(23, 45, 90, 0.1)',
   floatingShadow: '0 8px 24px rgba(23, 45, 90, 0.24)',
+  dockShadow: '0 -4px 12px rgba(23, 45, 90, 0.14)',
   thumbShadow: '0 1px 3px rgba(23, 45, 90, 0.3)',
   accents: {
     blue: { text: '#1D56DB', tint: '#E9EFFD' },
@@ -60,9 +62,11 @@ export const APP_COLORS: Record<ColorScheme, AppColors> = {
     toast: '#33415C',
     onToast: '#F9FAFB',
     toastAction: '#A8C7FF',
+    toastError: '#FCA5A5',
     backdrop: 'rgba(0, 0, 0, 0.6)',
     cardShadow: '0 3px 8px rgba(0, 0, 0, 0.25)',
     floatingShadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
+    dockShadow: '0 -1px 0 #27334A',
     thumbShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
     accents: {
       blue: { text: '#8AB4FF', tint: '#1D2F55' },

@@ -13,7 +13,8 @@ const BACKGROUNDS_BY_TEXT: [ColorName, ColorName[]][] = [
   ['warningText', SURFACES],
   ['errorText', SURFACES],
   ['onPrimaryFill', ['primaryFill', 'errorFill']],
-  ['onToast', ['toast', 'errorFill']],
+  ['onToast', ['toast']],
+  ['toastError', ['toast']],
   ['toastAction', ['toast']],
 ];
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import softwareNotices from '../../../assets/licences.json';
+import { dictionaries, software } from '../../../assets/licences.json';
 import { AppText } from '../../components/AppText';
 import { ListCell } from '../../components/ListCell';
 import { PushedScreen } from '../../components/PushedScreen';
@@ -13,14 +13,13 @@ import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useStrings } from '../../hooks/useStrings';
 import { aboutStrings } from '../../localization/aboutStrings';
 import { SPACING } from '../../styles/metrics';
-import { DICTIONARY_SOURCES } from './dictionarySources';
 
-type Notice = (typeof softwareNotices)[number];
+type Notice = (typeof software)[number];
 
 export function LicencesScreen() {
   const strings = useStrings(aboutStrings);
   const contentStyle = useListContentStyle();
-  const [notice, setNotice] = useState(softwareNotices[0]);
+  const [notice, setNotice] = useState(software[0]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const showNotice = (selectedNotice: Notice) => {
@@ -34,12 +33,12 @@ export function LicencesScreen() {
         title={strings.dictionaries}
         footnote={strings.dictionariesNote}
       >
-        {DICTIONARY_SOURCES.map(source => (
+        {dictionaries.map(source => (
           <Row
             key={source.name}
             title={source.name}
             badge={source.licence}
-            caption={strings.uses[source.use]}
+            caption={source.authors}
             onPress={() => showNotice(source)}
           />
         ))}
@@ -51,14 +50,14 @@ export function LicencesScreen() {
   return (
     <PushedScreen title={strings.licences} isScrollable={false}>
       <FlashList
-        data={softwareNotices}
+        data={software}
         keyExtractor={item => item.name}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <ListCell
             isFirst={index === 0}
-            isLast={index === softwareNotices.length - 1}
+            isLast={index === software.length - 1}
           >
             <Row
               title={item.name}
@@ -73,9 +72,11 @@ export function LicencesScreen() {
         title={notice.name}
         onClose={() => setIsSheetOpen(false)}
       >
-        <AppText selectable variant="caption" tone="secondary">
-          {notice.text}
-        </AppText>
+        {notice.text.split('\n\n').map((paragraph, index) => (
+          <AppText key={index} selectable variant="caption" tone="secondary">
+            {paragraph}
+          </AppText>
+        ))}
       </Sheet>
     </PushedScreen>
   );
