@@ -193,6 +193,9 @@ export class BufferController {
     ) {
       this.setImportedSelection('');
     }
+    if (this.store.getState().notice === 'selectionInField') {
+      this.store.setState({ notice: null });
+    }
     this.timedInsertion.restartCountdown();
   }
 

@@ -10,7 +10,7 @@ export const toolStrings = defineStrings({
     selection: (count: number) =>
       count === 0
         ? 'Tap the blocks to use.'
-        : `${formatBlockCount(count)} selected. Tap a block to change.`,
+        : `${formatBlockCount(count)} selected above.`,
     sourceLanguage: (name: string) => `From ${name}`,
     targetLanguage: (name: string) => `To ${name}`,
     chooseLanguage: { source: 'Translate from', target: 'Translate to' },

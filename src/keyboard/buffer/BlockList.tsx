@@ -99,7 +99,11 @@ export function BlockList() {
       <View
         ref={textWindow.contentRef}
         collapsable={false}
-        style={[styles.flow, draft !== currentDraft && styles.inserted]}
+        style={[
+          styles.flow,
+          isEmpty && styles.emptyFlow,
+          draft !== currentDraft && styles.inserted,
+        ]}
       >
         {textWindow.hasEarlierText && (
           <KeyboardButton
@@ -159,6 +163,7 @@ export function BlockList() {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: BUFFER_PADDING },
   flow: { flexDirection: 'row', flexWrap: 'wrap' },
+  emptyFlow: { paddingLeft: 10 },
   inserted: { opacity: 0.25 },
   // Without a width, the caret never wraps onto a row of its own.
   caretSlot: {
@@ -168,7 +173,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   caret: { width: 2, height: CARET_HEIGHT, borderRadius: 1 },
-  placeholder: { marginLeft: 8, lineHeight: BLOCK_ROW_HEIGHT },
+  placeholder: { marginLeft: 5, lineHeight: BLOCK_ROW_HEIGHT },
   remainder: { flexGrow: 1 },
-  hint: { marginHorizontal: 8, marginVertical: 3 },
+  hint: { marginHorizontal: 10, marginVertical: 3 },
 });

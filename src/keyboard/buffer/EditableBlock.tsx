@@ -147,7 +147,7 @@ const CHECK_HIT_SLOP = { ...BLOCK_HIT_SLOP, left: 8 };
 const styles = StyleSheet.create({
   slot: { maxWidth: '100%' },
   raised: { zIndex: 1 },
-  dragged: { opacity: 0.75 },
+  dragged: { opacity: 0.92 },
   check: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 36 },
   dropMark: {
     position: 'absolute',

@@ -86,5 +86,5 @@ export const InsertableBlock = memo(
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.8 },
-  countdown: { top: 'auto', height: 3, opacity: 1 },
+  countdown: { height: 3, opacity: 1 },
 });

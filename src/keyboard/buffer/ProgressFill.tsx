@@ -30,7 +30,6 @@ export function ProgressFill({ durationMs, color, style }: ProgressFillProps) {
     <Animated.View
       testID="buffer-progress"
       style={[
-        StyleSheet.absoluteFill,
         styles.fill,
         { backgroundColor: color, transform: [{ scaleX: progress }] },
         style,
@@ -40,5 +39,14 @@ export function ProgressFill({ durationMs, color, style }: ProgressFillProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { opacity: 0.3, pointerEvents: 'none', transformOrigin: 'left' },
+  fill: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: '100%',
+    opacity: 0.3,
+    pointerEvents: 'none',
+    transformOrigin: 'left',
+  },
 });

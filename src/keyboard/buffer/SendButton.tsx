@@ -94,7 +94,12 @@ export function SendButton({ isIconOnly, isBlocked }: SendButtonProps) {
             color={palette.onAccentFill}
           />
         )}
-        <View style={styles.symbol}>
+        <View
+          style={[
+            styles.symbol,
+            seconds !== null && { backgroundColor: palette.onAccentFill },
+          ]}
+        >
           {seconds === null ? (
             <KeyboardIcon
               name="paper-plane"
@@ -104,9 +109,9 @@ export function SendButton({ isIconOnly, isBlocked }: SendButtonProps) {
           ) : (
             <KeyboardText
               testID="buffer-countdown"
-              size={14}
+              size={12}
               weight="800"
-              color={palette.onAccentFill}
+              color={palette.accentFill}
             >
               {seconds}
             </KeyboardText>
@@ -128,13 +133,19 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
+    gap: 4,
     paddingHorizontal: 9,
     borderRadius: CONTROL_RADIUS,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  symbol: { width: 20, alignItems: 'center' },
+  symbol: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+  },
   pressed: { opacity: 0.85 },
   disabled: { opacity: DISABLED_OPACITY },
 });
