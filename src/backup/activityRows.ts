@@ -49,6 +49,7 @@ export function isDailyCount(row: unknown): row is DailyCount {
     isRecord(row) &&
     typeof row.date === 'string' &&
     DATE_PATTERN.test(row.date) &&
+    !Number.isNaN(Date.parse(row.date)) &&
     // Date arithmetic turns an impossible date, such as 30 February, into another.
     addDays(row.date, 0) === row.date &&
     isLine(row.schemeId) &&

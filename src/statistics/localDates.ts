@@ -1,4 +1,4 @@
-import { formatLocalDate } from '../storage/formatLocalDate';
+const MS_PER_DAY = 86_400_000;
 
 /** Returns noon of the `YYYY-MM-DD` date, an hour that no daylight saving change skips. */
 export function parseLocalDate(date: string): Date {
@@ -6,7 +6,9 @@ export function parseLocalDate(date: string): Date {
   return new Date(year, month - 1, day, 12);
 }
 
+/** Counts in UTC, where every day has the same length and Hermes needs no time zone lookup. */
 export function addDays(date: string, dayCount: number): string {
-  const result = parseLocalDate(date);
-  return formatLocalDate(result.setDate(result.getDate() + dayCount));
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY)
+    .toISOString()
+    .slice(0, date.length);
 }

@@ -1,4 +1,5 @@
 import type { SqlValue } from '../../services/DatabaseDriver';
+import { MAX_LEARNED_ROW_COUNT } from '../limits';
 import type { LearningRepository } from '../repositories';
 import { selectRows } from './activityRows';
 import type { ActivityStore } from './ActivityStore';
@@ -50,7 +51,7 @@ function readTotals<Row extends LearnedRow>(
   }: LearnedQuery<Row>,
 ): Row[] {
   const sources = store.getSources();
-  const rowLimit = Math.min(limit + RANKING_MARGIN, Number.MAX_SAFE_INTEGER);
+  const rowLimit = Math.min(limit + RANKING_MARGIN, MAX_LEARNED_ROW_COUNT);
   const sql = `SELECT * FROM ${table.name} ${clauses} LIMIT ?`;
   const rowsBySource = sources.map(({ database }) =>
     database.query<Row>(sql, [...parameters, rowLimit]),
