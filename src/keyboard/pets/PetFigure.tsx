@@ -71,11 +71,7 @@ function AnimalFigure({
 }
 
 /** A still drawing inside a ring of the state's colour. The control around it carries the accessibility label. */
-export const PetFigure = memo(function PetFigure({
-  petId,
-  state,
-  size,
-}: PetFigureProps) {
+function PetDrawing({ petId, state, size }: PetFigureProps) {
   const { ring, fill } = PET_STATE_COLORS[state];
   const pose = POSES[state];
   return (
@@ -110,4 +106,6 @@ export const PetFigure = memo(function PetFigure({
       )}
     </Svg>
   );
-});
+}
+
+export const PetFigure = memo(PetDrawing);
