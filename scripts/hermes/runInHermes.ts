@@ -33,6 +33,7 @@ function compileEntry(entryPath: string): string {
     },
     bundle: true,
     write: false,
+    mainFields: ['react-native', 'module', 'main'],
     conditions: ['react-native'],
     // Turns class fields into plain assignments, as the phone's Babel preset does.
     tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
