@@ -76,7 +76,7 @@ function Panel({ id }: { id: VisiblePanel }) {
   }
 }
 
-/** Everything above the bar grows upward, so the keys keep their place on the screen. */
+/** Everything above the bar grows upward, so the keys keep their position on the screen. */
 function KeyboardStack({ customKeys }: KeyboardProps) {
   const { host } = useKeyboardRuntime().services;
   const { background } = usePalette();

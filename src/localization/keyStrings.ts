@@ -11,7 +11,7 @@ export const keyStrings = defineStrings({
       next: 'Next',
       done: 'Done',
       confirm: 'Enter',
-      endBlock: 'Block',
+      endBlock: 'Break',
       endSearch: 'Done',
     } satisfies Record<ReturnBehavior, string>,
     space: 'Space',

@@ -89,7 +89,7 @@ export function RolloverPressable({
   }
 
   function handleRelease(event: GestureResponderEvent) {
-    // The touch must not also press a view that takes this one's place.
+    // The touch must not also press a view that replaces this one.
     event.preventDefault();
     completePress();
   }

@@ -10,7 +10,7 @@ import {
 import type { KeyboardPalette } from '../../styles/KeyboardPalette';
 import type { PositionedKey } from '../layout/keyGeometry';
 import { useMode, useSurface } from '../Surface';
-import type { KeyEvent } from '../touch/KeyEvent';
+
 import { listAccessibilityActions } from './keyAccessibility';
 import {
   getKeyAppearance,
@@ -68,7 +68,7 @@ export const KeyCap = memo(function KeyCapView({
   );
 
   function runAction(actionName: string) {
-    const event: KeyEvent | undefined = accessibilityActions.find(
+    const event = accessibilityActions.find(
       action => action.name === actionName,
     )?.event;
     if (event !== undefined) {

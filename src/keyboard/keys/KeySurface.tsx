@@ -43,7 +43,7 @@ export function KeySurface({ customKeys, keyboardHeight }: KeySurfaceProps) {
   const surfaceRef = useRef<ComponentRef<typeof View>>(null);
 
   useLayoutEffect(() => tracker.setLayout(layout), [tracker, layout]);
-  useEffect(() => () => tracker.cancelTouches(), [tracker]);
+  useLayoutEffect(() => () => tracker.removeLayout(), [tracker]);
   useEffect(() => {
     // A finger that stays still would otherwise seem to move by the change of height.
     tracker.finishTouches();

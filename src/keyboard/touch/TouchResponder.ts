@@ -49,7 +49,7 @@ export class TouchResponder {
       Promise.resolve().then(() => this.applyEnds());
     },
     onResponderRelease: event => {
-      // The touch must not also press a view that takes the keys' place.
+      // The touch must not also press a view that replaces the keys.
       event.preventDefault();
       this.applyEnds();
     },

@@ -25,7 +25,9 @@ const IMMEDIATE_KEY_TYPES: readonly KeyType[] = [
 /** These are covered by controls of their own. */
 const COVERED_KEY_TYPES: readonly KeyType[] = ['globe', 'spellings'];
 
-export interface TouchState {
+const NO_KEYS: TouchLayout = { keys: [], width: 0, acceptsChords: false };
+
+interface TouchState {
   pressedKeyIds: readonly string[];
   /** The key of the latest finger that is still to act, and what lifting it will do. */
   activeKey: PositionedKey | null;
@@ -38,12 +40,13 @@ export interface TouchState {
 /** Turns the fingers on the keys into `KeyEvent`s. Positions are relative to the keys' area. */
 export class TouchTracker {
   readonly state: Store<TouchState>;
-  private layout: TouchLayout = { keys: [], width: 0, acceptsChords: false };
+  private layout = NO_KEYS;
   /** In touch-down order. Two wait together only while they could become a two-finger gesture. */
   private pendingTouches: KeyTouch[] = [];
   /** Keys that have acted and are still down, by touch id. */
   private readonly heldKeys = new Map<number, PositionedKey>();
   private readonly chord: ChordTouches;
+  private shiftTouchId: number | null = null;
   private cancelRepeat: CancelTimer | null = null;
 
   constructor(private readonly dependencies: TouchDependencies) {
@@ -53,6 +56,12 @@ export class TouchTracker {
 
   setLayout(layout: TouchLayout): void {
     this.layout = layout;
+  }
+
+  /** A panel has replaced the keys. */
+  removeLayout(): void {
+    this.layout = NO_KEYS;
+    this.cancelTouches();
   }
 
   beginTouch(id: number, position: Point): void {
@@ -89,6 +98,9 @@ export class TouchTracker {
     if (this.heldKeys.get(id)?.type === 'delete') {
       this.cancelRepeat?.();
     }
+    if (id === this.shiftTouchId) {
+      this.shiftTouchId = null;
+    }
     this.heldKeys.delete(id);
     this.finishKeyTouches(this.findTouchIndex(id) + 1);
     this.publishState();
@@ -106,6 +118,7 @@ export class TouchTracker {
     this.cancelRepeat?.();
     this.chord.cancel();
     this.heldKeys.clear();
+    this.shiftTouchId = null;
     this.pendingTouches.splice(0).forEach(touch => touch.cancel());
     this.publishState();
   }
@@ -120,7 +133,7 @@ export class TouchTracker {
   }
 
   private isShiftHeld(): boolean {
-    return [...this.heldKeys.values()].some(key => key.type === 'shift');
+    return this.shiftTouchId !== null;
   }
 
   private findTouchIndex(id: number): number {
@@ -165,9 +178,10 @@ export class TouchTracker {
 
   private pressImmediateKey(id: number, key: PositionedKey): void {
     const { scheduler, emitEvent } = this.dependencies;
+    this.heldKeys.set(id, key);
     // While composing, the Shift key is the syllable separator and modifies nothing.
-    if (key.type !== 'shift' || !this.dependencies.getMode().isComposing) {
-      this.heldKeys.set(id, key);
+    if (key.type === 'shift' && !this.dependencies.getMode().isComposing) {
+      this.shiftTouchId = id;
     }
     if (key.type === 'delete') {
       this.cancelRepeat = startDeleteRepeat(scheduler, () =>

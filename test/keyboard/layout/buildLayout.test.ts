@@ -60,7 +60,7 @@ test.each([
   ).toBe(expectedId);
 });
 
-test('an email field has @ in place of the comma, also in a Chinese scheme', () => {
+test('an email field has @ instead of the comma, also in a Chinese scheme', () => {
   const { rows } = buildLayout('standard', { variants: ['chinese', 'email'] });
 
   expect(rows[3][2]).toMatchObject({ type: 'text', label: '@', output: '@' });
@@ -105,7 +105,7 @@ test('many extra keys get a row of their own', () => {
   ]);
 });
 
-test('an extra key is added when a custom key took its place', () => {
+test('an extra key is added when a custom key replaced it', () => {
   const customKeys = [
     { row: 3, col: 2, label: '~', output: '~', swipeOutput: '' },
   ];
