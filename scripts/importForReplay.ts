@@ -22,12 +22,14 @@ const MAX_PRINTED_LINE_COUNT = 50;
 
 export function createImportServices({
   device,
+  host,
   appStorage,
   mappedFiles,
 }: NodePhone): ImportServices {
   return {
     ...device.app,
     scheduler: timerScheduler,
+    environment: host,
     fileSystem: device.fileSystem,
     archiveReader: new ZipArchiveReader(device.fileSystem),
     lexicons: new LexiconCatalog(mappedFiles),

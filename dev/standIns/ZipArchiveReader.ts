@@ -21,7 +21,7 @@ const CENTRAL_HEADER_SIZE = 46;
 const LOCAL_HEADER_SIZE = 30;
 const STORED_METHOD = 0;
 const DEFLATED_METHOD = 8;
-const INPUT_CHUNK_SIZE = 16 * 1024;
+const INPUT_CHUNK_SIZE = 64 * 1024;
 
 /* eslint-disable no-bitwise -- CRC-32 and the flag field are bit arithmetic. */
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
@@ -155,6 +155,8 @@ export class ZipArchiveReader implements ArchiveReader {
         checksum = updateChecksum(checksum, chunk);
         await this.fileSystem.appendBytes(outputPath, chunk);
       }
+      // The library works on a native thread, which leaves the JavaScript thread free.
+      await new Promise(resolve => setTimeout(resolve));
     }
     if (size !== entry.size || checksum !== entry.checksum) {
       throw new Error(`extractEntries: entry ${entry.path} is damaged`);

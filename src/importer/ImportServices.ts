@@ -9,6 +9,7 @@ export interface ImportServices extends Pick<
   | 'databaseDriver'
   | 'directories'
   | 'scheduler'
+  | 'environment'
 > {
   lexicons: LexiconCatalog;
   schemes: SchemeRepository;

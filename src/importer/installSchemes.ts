@@ -1,5 +1,6 @@
 import { getImportsDirectory } from '../engine/imported/importedFiles';
 import { getPinyinLexicon } from '../engine/pinyin/pinyinLexicon';
+import { getSchemeName } from '../localization/schemeNameStrings';
 import { DEFAULT_SCHEME_OPTIONS } from '../storage/builtinSchemes';
 import { createId } from '../storage/createId';
 import type { Scheme } from '../storage/models';
@@ -97,7 +98,10 @@ export async function installSchemes(
     ]),
   );
   const dictionaries = new Map<string, StagedDictionary>();
-  const takenNames = services.schemes.listSchemes().map(({ name }) => name);
+  const { language } = services.environment.getState();
+  const takenNames = services.schemes
+    .listSchemes()
+    .map(scheme => getSchemeName(scheme, language));
   const schemes: Scheme[] = [];
 
   for (const [index, plan] of plans.entries()) {

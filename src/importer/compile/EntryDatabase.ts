@@ -4,17 +4,19 @@ import { ImportError } from '../ImportError';
 import type { ImportTask } from '../ImportTask';
 import { MAX_ENTRY_COUNT } from '../limits';
 
-export const ENTRY_DATABASE_FILE_NAME = 'entries.sqlite';
+const ENTRY_DATABASE_FILE_NAME = 'entries.sqlite';
 const SCHEMA_VERSION = 1;
 /** Rows a statement: a few milliseconds on a phone. */
 const BATCH_SIZE = 500;
+/** Keeps sums of weights finite. */
+const MAX_WEIGHT = 1e15;
 
 type Row = [code: string, text: string, weight: number];
 
 /**
  * The `DictEntry` rows of one dictionary, in source order. They keep the rows out of the JavaScript heap between
- * parsing and compiling, and allow a later version to compile them again. A batch crosses to SQLite as one JSON
- * value, which costs far less than binding and reading each field.
+ * parsing and compiling, and allow a later version to compile them again. A batch crosses to and from SQLite
+ * as joined text, which costs far less than binding and reading each field.
  */
 export class EntryDatabase {
   entryCount = 0;
@@ -51,16 +53,25 @@ export class EntryDatabase {
     visitBatch: (entries: readonly DictEntry[]) => Promise<void>,
   ): Promise<void> {
     for (let start = 0; start < this.entryCount; start += BATCH_SIZE) {
-      const [{ json }] = this.database.execute<{ json: string }>(
-        `SELECT json_group_array(json_array(code, text, weight)) AS json
+      // No field holds a line feed, since each comes from one line of a file.
+      const [columns] = this.database.execute<Record<keyof DictEntry, string>>(
+        `SELECT group_concat(code, char(10)) AS code, group_concat(text, char(10)) AS text,
+           group_concat(weight, char(10)) AS weight
          FROM DictEntry WHERE rowid > ? AND rowid <= ?`,
         [start, start + BATCH_SIZE],
       );
-      const rows: Row[] = JSON.parse(json);
+      const texts = columns.text.split('\n');
+      const weights = columns.weight.split('\n');
       await visitBatch(
-        rows.map(row => ({ code: row[0], text: row[1], weight: row[2] })),
+        columns.code
+          .split('\n')
+          .map((code, index) => ({
+            code,
+            text: texts[index],
+            weight: Number(weights[index]),
+          })),
       );
-      task.reportProgress((start + rows.length) / this.entryCount);
+      task.reportProgress((start + texts.length) / this.entryCount);
       await task.pauseIfDue();
     }
   }
@@ -73,8 +84,9 @@ export class EntryDatabase {
     if (++this.entryCount > MAX_ENTRY_COUNT) {
       throw new ImportError('dictionaryTooLarge');
     }
-    this.totalWeight += Math.max(0, weight);
-    if (this.pendingRows.push([code, text, weight]) === BATCH_SIZE) {
+    const boundedWeight = Math.max(-MAX_WEIGHT, Math.min(weight, MAX_WEIGHT));
+    this.totalWeight += Math.max(0, boundedWeight);
+    if (this.pendingRows.push([code, text, boundedWeight]) === BATCH_SIZE) {
       this.flushRows();
     }
   }

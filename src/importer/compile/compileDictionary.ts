@@ -2,6 +2,7 @@ import { DICTIONARY_FILE_NAME } from '../../engine/imported/importedFiles';
 import { Lexicon } from '../../lexicon/Lexicon';
 import { LexiconWriter } from '../../lexicon/LexiconWriter';
 import { STEP_SIZE } from '../../lexicon/steps';
+import { BuiltinWords } from '../BuiltinWords';
 import { ImportError } from '../ImportError';
 import type { ImportServices } from '../ImportServices';
 import type { ImportTask } from '../ImportTask';
@@ -55,7 +56,12 @@ export async function compileDictionary(
       throw new ImportError('emptyDictionary', plan.name, { lineReport });
     }
     await (isPhonetic
-      ? addPhoneticEntries(addTask, database, writer, lexicons)
+      ? addPhoneticEntries(
+          addTask,
+          database,
+          writer,
+          new BuiltinWords(lexicons),
+        )
       : addTableEntries(addTask, database, writer, plan, source.sortsByWeight));
   } finally {
     database.close();

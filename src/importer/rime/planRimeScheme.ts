@@ -1,15 +1,14 @@
 import type { LexiconCatalog } from '../../lexicon/LexiconCatalog';
+import { BuiltinWords } from '../BuiltinWords';
 import { ImportError } from '../ImportError';
 import type { Omission } from '../ImportResult';
 import type { ImportTask } from '../ImportTask';
 import type { DictionarySource, PhraseSource, SchemePlan } from '../SchemePlan';
 import { getBoolean, getString, getStrings } from './config/ConfigNode';
+import { createBuiltinVocabulary } from './dictionary/createBuiltinVocabulary';
 import { readRimeEntries } from './dictionary/readRimeEntries';
 import { RimeTable } from './dictionary/RimeTable';
-import {
-  createBuiltinVocabulary,
-  readVocabulary,
-} from './dictionary/Vocabulary';
+import { readVocabulary } from './dictionary/Vocabulary';
 import type { Schema } from './readSchema';
 import type { SchemeArchive } from './SchemeArchive';
 
@@ -73,7 +72,9 @@ function createDictionarySource(
     if (vocabularyPath) {
       return readVocabulary(task, await archive.openFile(vocabularyPath));
     }
-    return vocabularyName ? createBuiltinVocabulary(lexicons) : null;
+    return vocabularyName
+      ? createBuiltinVocabulary(new BuiltinWords(lexicons))
+      : null;
   }
 
   return {

@@ -19,6 +19,10 @@ const DEFAULT_COLUMNS = ['text', 'code', 'weight'];
 const HEADER_END = /^\.\.\.\s*$/;
 const COMMENTS_END = '# no comment';
 
+function getField(fields: readonly string[], index: number): string {
+  return index >= 0 && index < fields.length ? fields[index] : '';
+}
+
 /** A file of tab-separated rows: a `.dict.yaml` after its header, a phrase file or a vocabulary. */
 export class RimeTable {
   constructor(
@@ -48,6 +52,10 @@ export class RimeTable {
     );
   }
 
+  get hasCodeColumn(): boolean {
+    return this.columns.includes('code');
+  }
+
   forEachRow(task: ImportTask, visitRow: VisitRow): Promise<void> {
     const [textIndex, codeIndex, weightIndex, stemIndex] = [
       'text',
@@ -66,13 +74,11 @@ export class RimeTable {
         return;
       }
       const fields = line.split('\t');
-      const getField = (index: number) =>
-        index >= 0 && index < fields.length ? fields[index] : '';
       const row = {
-        text: getField(textIndex),
-        code: getField(codeIndex).trim(),
-        weight: getField(weightIndex).trim(),
-        stem: getField(stemIndex).trim(),
+        text: getField(fields, textIndex),
+        code: getField(fields, codeIndex).trim(),
+        weight: getField(fields, weightIndex).trim(),
+        stem: getField(fields, stemIndex).trim(),
       };
       visitRow(row, line, lineNumber);
     });

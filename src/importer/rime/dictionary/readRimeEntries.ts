@@ -21,6 +21,8 @@ export interface RimeDictionary {
 
 /** The part of the progress that the rows take when a vocabulary's phrases follow them. */
 const ROW_SHARE_WITH_VOCABULARY = 0.4;
+/** How much longer a byte of rows without a code takes. */
+const ENCODING_COST_FACTOR = 2;
 
 function findRowFault({ text, code }: RimeRow): SkipReason | null {
   if (text === '') {
@@ -57,7 +59,7 @@ export async function readRimeEntries(
 ): Promise<void> {
   const { characterCodes, encodeText } = createRowEncoder(header, isPhonetic);
   const rowShare = vocabulary === null ? 1 : ROW_SHARE_WITH_VOCABULARY;
-  const uncodedTables = new Set<RimeTable>();
+  const uncodedTables = new Set(tables.filter(table => !table.hasCodeColumn));
   const normalizeCode = (code: string) =>
     isPhonetic ? code.replace(/ {2,}/g, ' ') : code.replace(/ /g, '');
   const addEncodedText = (text: string, weight: number) => {
@@ -85,14 +87,22 @@ export async function readRimeEntries(
     }
   }
 
+  const codedTables = tables.filter(table => table.hasCodeColumn);
+  const sumSizes = (selectedTables: readonly RimeTable[]) =>
+    selectedTables.reduce((sum, { file }) => sum + file.size, 0);
   const [codedTask, uncodedTask] = task
     .createSubtask(0, rowShare)
-    .splitTask([3, 2]);
-  await readTables(codedTask, tables, (row, table) => {
-    const fault = findRowFault(row);
-    if (fault === null && row.code === '') {
+    .splitTask([
+      sumSizes(codedTables),
+      (sumSizes(tables) - sumSizes(codedTables)) * ENCODING_COST_FACTOR,
+    ]);
+  await readTables(codedTask, codedTables, (row, table) => {
+    if (row.code === '') {
       uncodedTables.add(table);
-    } else if (fault === null) {
+      return null;
+    }
+    const fault = findRowFault(row);
+    if (fault === null) {
       const { text, stem } = row;
       const code = normalizeCode(row.code);
       const weight = resolveWeight(row, vocabulary);
@@ -101,12 +111,20 @@ export async function readRimeEntries(
     }
     return fault;
   });
-  await readTables(uncodedTask, [...uncodedTables], row =>
-    row.code !== '' ||
-    findRowFault(row) !== null ||
-    addEncodedText(row.text, resolveWeight(row, vocabulary))
-      ? null
-      : 'notEncodable',
+  await readTables(
+    uncodedTask,
+    tables.filter(table => uncodedTables.has(table)),
+    row => {
+      if (row.code !== '') {
+        return null;
+      }
+      return (
+        findRowFault(row) ??
+        (addEncodedText(row.text, resolveWeight(row, vocabulary))
+          ? null
+          : 'notEncodable')
+      );
+    },
   );
 
   const maxLength = getNumber(header, 'max_phrase_length') || Infinity;
@@ -114,8 +132,9 @@ export async function readRimeEntries(
   if (maxLength > 1) {
     await vocabulary?.forEachOtherPhrase(
       task.createSubtask(rowShare, 1),
+      minWeight,
       (text, weight) => {
-        if (weight >= minWeight && Array.from(text).length <= maxLength) {
+        if (Array.from(text).length <= maxLength) {
           addEncodedText(text, weight);
         }
       },

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
-import { createScriptConverter } from '../../../engine/script/createScriptConverter';
+import { useEffect, useMemo, useState } from 'react';
+
 import { useAppServices, useLexicons } from '../../../hooks/useAppRuntime';
+import { BuiltinWords } from '../../../importer/BuiltinWords';
 import { ImportTask } from '../../../importer/ImportTask';
 import type { Lexicon } from '../../../lexicon/Lexicon';
 import { searchLexicon } from './searchLexicon';
@@ -17,6 +18,7 @@ export function useDictionarySearch(
 ): SearchResult | null {
   const { scheduler } = useAppServices();
   const lexicons = useLexicons();
+  const words = useMemo(() => new BuiltinWords(lexicons), [lexicons]);
   const [result, setResult] = useState<SearchResult | null>(null);
 
   useEffect(() => {
@@ -25,23 +27,19 @@ export function useDictionarySearch(
       return undefined;
     }
     // The dictionary may be in either script.
-    const convertedForms = (['simplified', 'traditional'] as const).map(
-      script =>
-        createScriptConverter(lexicons, {
-          script,
-          traditionalRegion: 'taiwan',
-        }).convertWord(query),
-    );
+    const textForms = [
+      query,
+      words.convertToSimplified(query),
+      words.convertToTraditional(query),
+    ];
     const task = ImportTask.start(scheduler);
-    task
-      .runSteps(searchLexicon(lexicon, query, [query, ...convertedForms]))
-      .then(
-        entryIndexes => setResult({ query, entryIndexes }),
-        // Only the cancellation below rejects the search.
-        () => {},
-      );
+    task.runSteps(searchLexicon(lexicon, query, textForms)).then(
+      entryIndexes => setResult({ query, entryIndexes }),
+      // Only the cancellation below rejects the search.
+      () => {},
+    );
     return () => task.cancel();
-  }, [lexicon, lexicons, query, scheduler]);
+  }, [lexicon, query, scheduler, words]);
 
   return query === '' ? null : result;
 }
