@@ -45,7 +45,7 @@ test('an added chord replaces the built-in one on the keyboard', async ({
   page,
 }) => {
   await addChord(page, 'DK', '到了');
-  await expect(page.getByText('Replaces dao')).toBeVisible();
+  await expect(page.getByText('Replaces “dao”')).toBeVisible();
 
   await expect(await typeChord(phone, 'd', 'k')).toHaveValue('到了');
 });

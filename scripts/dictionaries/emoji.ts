@@ -27,7 +27,7 @@ interface SourceEmoji {
   skins?: SourceEmoji[];
 }
 
-/** Its names are loose (你好 for the Vulcan salute), so they rank as keywords do. */
+/** Its names are loose (你好 for the Vulcan salute), so only the search uses them, except for the popular emoji. */
 const SECONDARY_LOCALE = 'zh-hant';
 const LOCALES = ['en', 'zh', SECONDARY_LOCALE];
 /** Skin tone and hair swatches, which are not typed on their own. */
@@ -58,6 +58,10 @@ function readEmoji(locale: string): SourceEmoji[] {
 }
 
 function listFragments(term: string): string[] {
+  // A search for 开心 must not find 不开心.
+  if (term.startsWith('不')) {
+    return [];
+  }
   return HAN_TEXT.test(term)
     ? Array.from(term.slice(1), (_, index) => term.slice(index + 1))
     : term.split(/[\s:：,“”()-]+/).filter(word => word !== '' && word !== term);
@@ -125,7 +129,10 @@ export function buildEmojiLexicon(): Uint8Array {
         );
         const cost = rank * all.length + index;
         // One character is too vague to offer an obscure emoji for (毛 is a keyword of the llama).
-        const isVague = term.length === 1 && rank === UNNAMED_RANK;
+        const isVague =
+          locale === SECONDARY_LOCALE
+            ? rank > POPULAR_EMOJI.length
+            : term.length === 1 && rank === UNNAMED_RANK;
         addEmoji((isVague ? fragment : keyword) + term, emoji, cost);
         listFragments(term).forEach(part =>
           addEmoji(fragment + part, emoji, cost),

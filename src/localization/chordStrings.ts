@@ -33,7 +33,7 @@ export const chordStrings = defineStrings({
     noResults: 'No chords found',
     noResultsMessage:
       'Search for a syllable such as hao, or for keys such as fgk.',
-    replaces: (syllable: string) => `Replaces ${syllable}`,
+    replaces: (syllable: string) => `Replaces “${syllable}”`,
     replaced: 'Replaced',
     addMapping: 'New chord',
     editMapping: 'Edit chord',
@@ -45,7 +45,7 @@ export const chordStrings = defineStrings({
     output: 'Types',
     outputHint: 'A Pinyin syllable such as hao, or any text.',
     overrideWarning: (syllable: string) =>
-      `These keys type ${syllable} now. Your chord will replace it.`,
+      `These keys type “${syllable}” now. Your chord will replace it.`,
     errors: {
       tooFewKeys: 'Choose at least two keys.',
       unplayable: 'A thumb can only reach two keys. Remove one from that side.',
@@ -90,7 +90,7 @@ export const chordStrings = defineStrings({
     deleted: '已删除并击',
     keys: '按键',
     keysHint: '每只手点选一到两个键，同一侧的两个键即为滑动。',
-    output: '输出',
+    output: '输出内容',
     outputHint: '拼音音节（如 hao）或任意文字。',
     overrideWarning: syllable =>
       `这组按键目前输入 ${syllable}，保存后将被替换。`,
@@ -137,7 +137,7 @@ export const chordStrings = defineStrings({
     deleted: '已刪除並擊',
     keys: '按鍵',
     keysHint: '每隻手點選一到兩個鍵，同一側的兩個鍵即為滑動。',
-    output: '輸出',
+    output: '輸出內容',
     outputHint: '拼音音節（如 hao）或任意文字。',
     overrideWarning: syllable =>
       `這組按鍵目前輸入 ${syllable}，儲存後將被取代。`,

@@ -26,11 +26,14 @@ export function getKeyHalf(key: string): KeyboardHalf | null {
   );
 }
 
+/** In the order of the layout. */
 export function getKeysInHalf(
   keys: readonly string[],
   half: KeyboardHalf,
 ): string[] {
-  return keys.filter(key => getKeyHalf(key) === half);
+  return CHORD_KEY_ROWS.flatMap(row => Array.from(row[half])).filter(key =>
+    keys.includes(key),
+  );
 }
 
 /** The sorted set of the strokes' keys. */

@@ -1,4 +1,4 @@
-import type { Lexicon } from '../../lexicon/Lexicon';
+import type { IndexRange, Lexicon } from '../../lexicon/Lexicon';
 import type { LexiconCatalog } from '../../lexicon/LexiconCatalog';
 import {
   createScriptConverter,
@@ -53,7 +53,10 @@ export class EmojiIndex {
       return [];
     }
     const [firstTerm, ...otherTerms] = text.split(/\s+/);
-    const filters = otherTerms.map(term => new Set(this.matchTerm(term)));
+    // One letter matches thousands of keywords and narrows the results little.
+    const filters = otherTerms
+      .filter(term => !/^[a-z]$/.test(term))
+      .map(term => this.collectMatches(term));
     const results = new Set(this.findByKeyword(text, limit));
     for (const emoji of this.matchTerm(firstTerm)) {
       if (results.size >= limit) {
@@ -64,6 +67,15 @@ export class EmojiIndex {
       }
     }
     return [...results];
+  }
+
+  /** The same emoji as `matchTerm`, without the cost of ranking them. */
+  private collectMatches(term: string): Set<string> {
+    return new Set(
+      [keyword, fragment].flatMap(prefix =>
+        this.readEmoji(this.lexicon.findPrefixEntries(prefix + term)),
+      ),
+    );
   }
 
   private *matchTerm(term: string): Generator<string, void> {
@@ -78,8 +90,11 @@ export class EmojiIndex {
     }
   }
 
-  private listEmoji(code: string, limit = Infinity): string[] {
-    const { start, end } = this.lexicon.findEntries(code);
+  private listEmoji(code: string, limit?: number): string[] {
+    return this.readEmoji(this.lexicon.findEntries(code), limit);
+  }
+
+  private readEmoji({ start, end }: IndexRange, limit = Infinity): string[] {
     const emoji: string[] = [];
     for (let index = start; index < end && emoji.length < limit; index++) {
       if (this.isDrawable(index)) {

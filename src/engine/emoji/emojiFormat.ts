@@ -24,7 +24,7 @@ export const EMOJI_CODE_PREFIXES = {
   skinTones: 'T',
   /** A whole name or keyword, in lowercase and Simplified. */
   keyword: 'K',
-  /** A word of an English name, or the end of a Chinese name or keyword. Only the search uses these. */
+  /** Only for the search: a vague keyword, a word of an English name, or the end of a Chinese name or keyword. */
   fragment: 'F',
 } as const;
 

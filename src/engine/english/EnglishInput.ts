@@ -38,6 +38,7 @@ type WordState = 'unedited' | 'edited' | 'corrected' | 'reverted';
 /** English typing. Letters go straight into the target, and the current word is read back from it. */
 export class EnglishInput {
   private readonly suggester: EnglishSuggester;
+  private readonly correctsTypos: boolean;
   private lastEdit: LastEdit = { kind: 'other' };
   private wordState: WordState = 'unedited';
   /** Of the last letters of the current word. */
@@ -46,6 +47,7 @@ export class EnglishInput {
 
   constructor(sources: EnglishSources) {
     this.suggester = new EnglishSuggester(sources);
+    this.correctsTypos = sources.correctsTypos ?? true;
   }
 
   typeCharacter(
@@ -283,7 +285,7 @@ export class EnglishInput {
         touchOffsets:
           this.touchOffsets.length === letterCount ? this.touchOffsets : [],
       },
-      this.wordState === 'edited',
+      this.correctsTypos && this.wordState === 'edited',
     );
   }
 }

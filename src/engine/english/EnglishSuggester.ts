@@ -20,6 +20,8 @@ export interface EnglishSources {
   learning: LearningRepository;
   userPhrases: readonly UserPhrase[];
   emojiVersion: number;
+  /** False leaves typed words as they are and keeps the suggestions. True by default. */
+  correctsTypos?: boolean;
 }
 
 export interface Suggestion {

@@ -10,7 +10,7 @@ import { isPinyinPrefix } from './isPinyinPrefix';
 import { replaceCandidates } from './replaceCandidates';
 import type { UserPhraseIndex } from './UserPhraseIndex';
 
-/** English words and emoji never displace a conversion of the whole input from the first positions. */
+/** Unless the keys are clearly English, words and emoji follow this many conversions of the whole input. */
 const PROTECTED_CANDIDATE_COUNT = 5;
 const MAX_EMOJI_COUNT = 2;
 const MIN_ENGLISH_LENGTH = 2;
@@ -41,24 +41,40 @@ function findEmoji(
   return [];
 }
 
-function findEnglishWords(
+/** The English word or completion for `keys`, and how many conversions precede it. */
+function findEnglishWord(
   { english, canEnglishLead }: MixedSources,
   keys: string,
-): { texts: string[]; isLeading: boolean } {
-  if (english === null || keys.length < MIN_ENGLISH_LENGTH) {
-    return { texts: [], isLeading: false };
+): { text: string; index: number } | null {
+  if (
+    english === null ||
+    keys.length < MIN_ENGLISH_LENGTH ||
+    !english.hasPrefix(keys)
+  ) {
+    return null;
   }
-  const [word] = english.findWords(keys).filter(each => !each.isOffensive);
   const isEnglishLikely =
     canEnglishLead &&
     keys.length >= MIN_LEADING_ENGLISH_LENGTH &&
-    (word !== undefined || english.hasPrefix(keys)) &&
     !isPinyinPrefix(keys);
+  const word = english.findWords(keys).find(each => !each.isOffensive);
   if (word !== undefined) {
-    return { texts: [word.text], isLeading: isEnglishLikely && word.isCommon };
+    const isLeading = isEnglishLikely && word.isCommon;
+    return {
+      text: word.text,
+      index: isLeading ? 0 : PROTECTED_CANDIDATE_COUNT,
+    };
   }
-  const completions = isEnglishLikely ? english.completeWord(keys, 1) : [];
-  return { texts: completions.map(each => each.text), isLeading: false };
+  const [completion] = isEnglishLikely ? english.completeWord(keys, 1) : [];
+  if (completion === undefined) {
+    return null;
+  }
+  const isSecond =
+    completion.isCommon && keys.length > MIN_LEADING_ENGLISH_LENGTH;
+  return {
+    text: completion.text,
+    index: isSecond ? 1 : PROTECTED_CANDIDATE_COUNT,
+  };
 }
 
 /** Adds the user's phrases, English words and emoji to a phonetic engine's candidates. */
@@ -79,20 +95,21 @@ export function addMixedCandidates(
     }
     const createLiterals = (texts: readonly string[]) =>
       texts.map(text => createLiteralCandidate(text, keys));
-    const english = findEnglishWords(sources, keys);
-    const englishCandidates = createLiterals(english.texts);
-    const wholeConversions = conversions.filter(
-      candidate => candidate.keyCount === keys.length,
+    const emoji = findEmoji(
+      sources.emoji,
+      conversions.filter(candidate => candidate.keyCount === keys.length),
     );
-    // A conversion that the user has chosen for these keys keeps its position.
-    const isEnglishFirst = english.isLeading && !conversions[0]?.isLearned;
+    const english = findEnglishWord(sources, keys);
+    if (english !== null) {
+      // A conversion that the user has chosen for these keys stays first.
+      const index = Math.max(english.index, conversions[0]?.isLearned ? 1 : 0);
+      conversions.splice(index, 0, createLiteralCandidate(english.text, keys));
+    }
     return prependCandidates(
       [
         ...createLiterals(sources.phrases?.findTexts(keys) ?? []),
-        ...(isEnglishFirst ? englishCandidates : []),
         ...conversions,
-        ...englishCandidates,
-        ...createLiterals(findEmoji(sources.emoji, wholeConversions)),
+        ...createLiterals(emoji),
         ...(next === null ? [] : [next]),
       ],
       source,

@@ -1,17 +1,9 @@
 import type { Lexicon } from '../../lexicon/Lexicon';
-import type {
-  Candidate,
-  DecodeInput,
-  DecodeResult,
-  InputEngine,
-} from '../InputEngine';
+import type { DecodeInput, DecodeResult, InputEngine } from '../InputEngine';
 import { createSequence, readNext } from '../mixed/candidateSequences';
 import { addWubiComment } from './wubiCodes';
 
 const LOOKUP_KEY = 'z';
-
-/** The decoder lists the matches of the whole input early, so the search for another one can stop after this many. */
-const MAX_SKIPPED_COUNT = 12;
 
 const NO_CANDIDATES: DecodeResult = {
   keyLabels: [LOOKUP_KEY],
@@ -23,20 +15,6 @@ const NO_CANDIDATES: DecodeResult = {
 
 function isLookup(keys: string): boolean {
   return keys.startsWith(LOOKUP_KEY);
-}
-
-/** Partial candidates are left out: the keys that they leave would be read as a Wubi code. */
-function readWholeCandidate(
-  source: Iterator<Candidate>,
-  keyCount: number,
-): Candidate | null {
-  for (let skippedCount = 0; skippedCount < MAX_SKIPPED_COUNT; skippedCount++) {
-    const candidate = readNext(source);
-    if (candidate === null || candidate.keyCount === keyCount) {
-      return candidate;
-    }
-  }
-  return null;
 }
 
 /** Reads the keys after a leading `z` as Pinyin, and shows the Wubi code of each candidate. */
@@ -57,10 +35,11 @@ export function addPinyinLookup(
       keyLabels: [`${LOOKUP_KEY} `, ...result.keyLabels],
       rawText: input.keys,
       candidates: createSequence(() => {
-        const candidate = readWholeCandidate(result.candidates, keys.length);
+        const candidate = readNext(result.candidates);
         return (
           candidate && {
             ...addWubiComment(wubiLexicon, candidate),
+            // A word also finds its first character. Choosing that ends the lookup, since the rest is no Wubi code.
             keyCount: input.keys.length,
           }
         );

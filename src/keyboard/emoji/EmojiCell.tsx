@@ -3,7 +3,7 @@ import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../styles/keyboardMetrics';
 import { KeyboardText } from '../components/KeyboardText';
 import { usePalette } from '../usePalette';
 
-/** Every emoji has this size: iOS caches a bitmap for each emoji and size, and never frees it in a keyboard. */
+/** Every emoji has this size: the system caches a bitmap for each emoji and size, which counts against the keyboard's memory. */
 const EMOJI_SIZE = 27;
 
 interface EmojiCellProps extends Omit<PressableProps, 'style' | 'children'> {

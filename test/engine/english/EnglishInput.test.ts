@@ -13,7 +13,10 @@ const lexicons = new LexiconCatalog({
   mapFile: readBundledFile,
 });
 
-async function createFixture(traits: Partial<FieldTraits> = {}) {
+async function createFixture(
+  traits: Partial<FieldTraits> = {},
+  correctsTypos = true,
+) {
   const { learning } = (await createStorageFixture()).app;
   const userPhrases = [{ id: 'phrase', code: 'omw', text: 'On my way!' }];
   const input = new EnglishInput({
@@ -21,6 +24,7 @@ async function createFixture(traits: Partial<FieldTraits> = {}) {
     learning,
     userPhrases,
     emojiVersion: 15,
+    correctsTypos,
   });
   const textProxy = new MemoryTextProxy(traits);
   const target = createFieldTarget(textProxy);
@@ -95,6 +99,12 @@ describe('correction', () => {
       expect(listTexts()).toEqual([]);
     },
   );
+
+  test('with correction off, a word stays and is still completed', async () => {
+    const { typeKeys, listTexts } = await createFixture({}, false);
+    expect(typeKeys('teh tomor')).toBe('teh tomor');
+    expect(listTexts()).toContain('tomorrow');
+  });
 
   test('the bar marks the correction that Space applies', async () => {
     const { typeKeys, input, target, field } = await createFixture();

@@ -21,6 +21,7 @@ test('an English word that also spells Pinyin follows the conversions', async ()
 
 test('an unfinished English word is completed', async () => {
   expect(await listTexts('ipho')).toContain('iPhone');
+  expect((await listTexts('tomor'))[1]).toBe('tomorrow');
 });
 
 test('an offensive English word is not offered', async () => {

@@ -72,6 +72,13 @@ describe('Wubi 86', () => {
     });
   });
 
+  test('z lookup of a word also offers its first characters', async () => {
+    const { typeKeys, textProxy, getCompositionText } =
+      await createSessionFixture(WUBI);
+    typeKeys('zganga{Select:感}');
+    expect([textProxy.getText(), getCompositionText()]).toEqual(['感', '']);
+  });
+
   test('z finds nothing while lookup is off', async () => {
     const { typeKeys, getCandidateTexts } = await createSessionFixture({
       ...WUBI,
