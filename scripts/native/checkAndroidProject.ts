@@ -94,8 +94,9 @@ function checkBuildScripts(): string[] {
         'build.gradle must package dict/*.lexicon uncompressed',
       ],
       [
-        gradle.includes('"index.keyboard.js"'),
-        'build.gradle does not bundle index.keyboard.js',
+        gradle.includes('"index.keyboard.js"') &&
+          gradle.includes('"metro.keyboard.config.js"'),
+        'build.gradle must bundle index.keyboard.js with metro.keyboard.config.js',
       ],
     ]),
   ];

@@ -24,6 +24,7 @@ function buildBundle(entry: string, platform: string): Bundle {
       'node_modules/react-native/cli.js',
       'bundle',
       `--entry-file=${entry}`,
+      `--config=${entry === KEYBOARD_ENTRY ? 'metro.keyboard.config.js' : 'metro.config.js'}`,
       `--platform=${platform}`,
       '--dev=false',
       '--minify=false',

@@ -107,8 +107,9 @@ function checkExtension(app: XcodeTarget, keyboard: XcodeTarget): string[] {
       'The app, and only the app, must copy dict/*.lexicon',
     ],
     [
-      hasScript(keyboard, 'ENTRY_FILE=index.keyboard.js'),
-      'The keyboard does not bundle index.keyboard.js',
+      hasScript(keyboard, 'ENTRY_FILE=index.keyboard.js') &&
+        hasScript(keyboard, 'BUNDLE_CONFIG=metro.keyboard.config.js'),
+      'The keyboard must bundle index.keyboard.js with metro.keyboard.config.js',
     ],
     [
       hasSetting(keyboard, 'LD_RUNPATH_SEARCH_PATHS', frameworksPath),
