@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
-import { timerScheduler } from '../dev/standIns/timerScheduler';
+
 import { ZipArchiveReader } from '../dev/standIns/ZipArchiveReader';
 import { ImportError, getImportFailure } from '../src/importer/ImportError';
 import { importFile } from '../src/importer/importFile';
@@ -15,10 +15,20 @@ import type { LineReport } from '../src/importer/LineReport';
 import { LexiconCatalog } from '../src/lexicon/LexiconCatalog';
 import { getImportFailureMessage } from '../src/localization/importFailureStrings';
 import { importStrings } from '../src/localization/importStrings';
+import type { Scheduler } from '../src/services/Scheduler';
 import type { NodePhone } from './support/createNodePhone';
 
 const strings = importStrings.en;
 const MAX_PRINTED_LINE_COUNT = 50;
+
+/** The importer only asks for a delay of 0, for which Node's timers would idle a millisecond. */
+const immediateScheduler: Scheduler = {
+  getTime: Date.now,
+  startTimer(callback) {
+    const timer = setImmediate(callback);
+    return () => clearImmediate(timer);
+  },
+};
 
 export function createImportServices({
   device,
@@ -28,7 +38,7 @@ export function createImportServices({
 }: NodePhone): ImportServices {
   return {
     ...device.app,
-    scheduler: timerScheduler,
+    scheduler: immediateScheduler,
     environment: host,
     fileSystem: device.fileSystem,
     archiveReader: new ZipArchiveReader(device.fileSystem),

@@ -1,3 +1,4 @@
+import { createImportServices } from '../../scripts/importForReplay';
 import { ImportController } from '../../src/importer/ImportController';
 import type { Scheduler } from '../../src/services/Scheduler';
 import { createImportFixture } from '../support/createImportFixture';
@@ -11,15 +12,9 @@ const SHARED_ZIP = createZip(SHARED_DICTIONARY_FILES);
 const LONG_TEXT = writeCodeRows(5000, 3).join('\n');
 
 /** Time passes whenever it is read, so that the importer pauses often and at the same points in every run. */
-function createTickingScheduler(): Scheduler {
+function createTickingScheduler({ startTimer }: Scheduler): Scheduler {
   let time = 0;
-  return {
-    getTime: () => (time += 5),
-    startTimer(callback) {
-      const timer = setImmediate(callback);
-      return () => clearImmediate(timer);
-    },
-  };
+  return { getTime: () => (time += 5), startTimer };
 }
 
 async function createFixture(
@@ -33,7 +28,11 @@ async function createFixture(
     exportFile: async () => false,
   };
   const controller = new ImportController(
-    { ...phone.services, scheduler: createTickingScheduler(), documentPicker },
+    {
+      ...phone.services,
+      scheduler: createTickingScheduler(createImportServices(phone).scheduler),
+      documentPicker,
+    },
     () => {},
   );
   const onState = (

@@ -32,9 +32,9 @@ export class EntryDatabase {
     });
   }
 
-  /** Writes all the entries that `readEntries` passes to its argument. */
+  /** Writes all the entries that `produceEntries` passes to its argument. */
   async writeEntries(
-    readEntries: (addEntry: (entry: DictEntry) => void) => Promise<void>,
+    produceEntries: (addEntry: (entry: DictEntry) => void) => Promise<void>,
   ): Promise<void> {
     // A failed import discards the whole file, so it needs no journal.
     this.database.execute('PRAGMA journal_mode = OFF');
@@ -43,7 +43,7 @@ export class EntryDatabase {
     this.database.execute(
       'CREATE TABLE DictEntry (code TEXT NOT NULL, text TEXT NOT NULL, weight NUMERIC NOT NULL)',
     );
-    await readEntries(entry => this.addEntry(entry));
+    await produceEntries(entry => this.addEntry(entry));
     this.flushRows();
   }
 
@@ -53,27 +53,31 @@ export class EntryDatabase {
     visitBatch: (entries: readonly DictEntry[]) => Promise<void>,
   ): Promise<void> {
     for (let start = 0; start < this.entryCount; start += BATCH_SIZE) {
-      // No field holds a line feed, since each comes from one line of a file.
-      const [columns] = this.database.execute<Record<keyof DictEntry, string>>(
-        `SELECT group_concat(code, char(10)) AS code, group_concat(text, char(10)) AS text,
-           group_concat(weight, char(10)) AS weight
-         FROM DictEntry WHERE rowid > ? AND rowid <= ?`,
-        [start, start + BATCH_SIZE],
-      );
-      const texts = columns.text.split('\n');
-      const weights = columns.weight.split('\n');
-      await visitBatch(
-        columns.code
-          .split('\n')
-          .map((code, index) => ({
-            code,
-            text: texts[index],
-            weight: Number(weights[index]),
-          })),
-      );
-      task.reportProgress((start + texts.length) / this.entryCount);
+      await visitBatch(this.readEntries(start, BATCH_SIZE));
+      task.reportProgress((start + BATCH_SIZE) / this.entryCount);
       await task.pauseIfDue();
     }
+  }
+
+  /** `start` must be below `entryCount`. */
+  readEntries(start: number, count: number): DictEntry[] {
+    // No field holds a line feed, since each comes from one line of a file.
+    const [columns] = this.database.execute<Record<keyof DictEntry, string>>(
+      `SELECT group_concat(code, char(10)) AS code,
+         group_concat(text, char(10)) AS text,
+         group_concat(weight, char(10)) AS weight
+       FROM DictEntry WHERE rowid > ? AND rowid <= ?`,
+      [start, start + count],
+    );
+    const texts = columns.text.split('\n');
+    const weights = columns.weight.split('\n');
+    return columns.code
+      .split('\n')
+      .map((code, index) => ({
+        code,
+        text: texts[index],
+        weight: Number(weights[index]),
+      }));
   }
 
   close(): void {

@@ -5,11 +5,13 @@ import {
 } from '../../lexicon/format';
 import type { Lexicon } from '../../lexicon/Lexicon';
 import type { LexiconWriter } from '../../lexicon/LexiconWriter';
+import type { Steps } from '../../lexicon/steps';
 import type { BuiltinWords } from '../BuiltinWords';
 import type { DictEntry } from '../DictEntry';
 import { getSyllableLetters } from '../getSyllableLetters';
 import { ImportError } from '../ImportError';
 import type { ImportTask } from '../ImportTask';
+import { createTextFilter } from './createTextFilter';
 import type { EntryDatabase } from './EntryDatabase';
 
 /** An entry whose text the language model knows. */
@@ -29,7 +31,8 @@ const UNKNOWN_READING_COST = 50;
 const MAX_VARIANT_COST = 50;
 /** Keeps an entry without a weight possible. */
 const WEIGHT_SMOOTHING = 0.01;
-const MIN_MANDARIN_READING_SHARE = 0.5;
+const SAMPLE_RUN_COUNT = 40;
+const SAMPLE_RUN_LENGTH = 50;
 const PLAIN_CODE = /^[a-z ]+$/;
 
 function smoothWeight(weight: number): number {
@@ -71,6 +74,32 @@ function addEntry(
   }
 }
 
+/** Judges by whether the known words in a sample have the readings of the built-in lexicon. */
+function* hasOtherReadings(
+  database: EntryDatabase,
+  words: BuiltinWords,
+): Steps<boolean> {
+  const stride = Math.max(
+    SAMPLE_RUN_LENGTH,
+    Math.ceil(database.entryCount / SAMPLE_RUN_COUNT),
+  );
+  let balance = 0;
+  for (let start = 0; start < database.entryCount; start += stride) {
+    for (const { code, text } of database.readEntries(
+      start,
+      SAMPLE_RUN_LENGTH,
+    )) {
+      const readings = words.findReadings(text);
+      if (readings.length > 0) {
+        balance +=
+          findReading(words.lexicon, readings, code) === NOT_FOUND ? 1 : -1;
+      }
+    }
+    yield;
+  }
+  return balance > 0;
+}
+
 /**
  * Gives each entry a cost on the language model's scale. In a Mandarin dictionary, a word that the model knows takes
  * the model's frequency. A dictionary of another language keeps its own, and takes only the model's context.
@@ -79,13 +108,15 @@ export async function addPhoneticEntries(
   task: ImportTask,
   database: EntryDatabase,
   writer: LexiconWriter,
-  builtinWords: BuiltinWords,
+  words: BuiltinWords,
 ): Promise<void> {
-  const { lexicon } = builtinWords;
+  const { lexicon } = words;
   const { totalWeight } = database;
+  const keepsOwnFrequencies =
+    totalWeight > 0 && (await task.runSteps(hasOtherReadings(database, words)));
+  const mayBeKnown = await task.runSteps(createTextFilter(lexicon));
   const modelEntries: ModelEntry[] = [];
   const maxWeightsByReading = new Float64Array(lexicon.entryCount);
-  let knownReadingCount = 0;
 
   function getOwnCost({ weight }: DictEntry): number {
     return totalWeight === 0
@@ -95,7 +126,7 @@ export async function addPhoneticEntries(
 
   function getModelCost({ entry, wordId, readingIndex }: ModelEntry): number {
     return readingIndex === NOT_FOUND
-      ? builtinWords.getWordCost(wordId) + UNKNOWN_READING_COST
+      ? words.getWordCost(wordId) + UNKNOWN_READING_COST
       : lexicon.getCost(readingIndex) +
           getShareCost(
             entry.weight,
@@ -104,49 +135,45 @@ export async function addPhoneticEntries(
           );
   }
 
-  function classifyEntry(entry: DictEntry): void {
-    const readings = builtinWords.findReadings(entry.text);
-    if (readings.length === 0) {
+  /** A known word waits until the weights of all its variants have been seen. */
+  function addOrDeferEntry(entry: DictEntry): void {
+    const text = words.convertToSimplified(entry.text);
+    const readings = mayBeKnown(text) ? lexicon.findEntriesByText(text) : [];
+    const wordId =
+      readings.length === 0 ? undefined : lexicon.getWordId(readings[0]);
+    if (keepsOwnFrequencies) {
+      addEntry(writer, entry, getOwnCost(entry), wordId);
+    } else if (wordId === undefined) {
       addEntry(
         writer,
         entry,
         Math.max(getOwnCost(entry), MIN_UNKNOWN_WORD_COST),
       );
-      return;
-    }
-    const readingIndex = findReading(lexicon, readings, entry.code);
-    modelEntries.push({
-      entry,
-      wordId: lexicon.getWordId(readings[0]),
-      readingIndex,
-    });
-    if (readingIndex !== NOT_FOUND) {
-      knownReadingCount += 1;
-      maxWeightsByReading[readingIndex] = Math.max(
-        maxWeightsByReading[readingIndex],
-        entry.weight,
-      );
+    } else {
+      const readingIndex = findReading(lexicon, readings, entry.code);
+      modelEntries.push({ entry, wordId, readingIndex });
+      if (
+        readingIndex !== NOT_FOUND &&
+        entry.weight > maxWeightsByReading[readingIndex]
+      ) {
+        maxWeightsByReading[readingIndex] = entry.weight;
+      }
     }
   }
 
   const [readTask, modelTask] = task.splitTask([9, 1]);
   await database.forEachBatch(readTask, entries =>
     readTask.forEachIndex(entries.length, index =>
-      classifyEntry(entries[index]),
+      addOrDeferEntry(entries[index]),
     ),
   );
-
-  const keepsOwnFrequencies =
-    totalWeight > 0 &&
-    knownReadingCount < modelEntries.length * MIN_MANDARIN_READING_SHARE;
   await modelTask.forEachIndex(modelEntries.length, index => {
     const modelEntry = modelEntries[index];
-    const { entry, wordId } = modelEntry;
     addEntry(
       writer,
-      entry,
-      keepsOwnFrequencies ? getOwnCost(entry) : getModelCost(modelEntry),
-      wordId,
+      modelEntry.entry,
+      getModelCost(modelEntry),
+      modelEntry.wordId,
     );
     modelTask.reportProgress(index / modelEntries.length);
   });
