@@ -1,14 +1,13 @@
 import type { Translator } from '../../services/Translator';
+import { getReferencePair } from '../../translation/languages';
 import { translationMethods } from '../common/translationMethods';
 import NativeSystemSetup from '../specs/NativeSystemSetup';
 
 export const appTranslator: Translator = {
   ...translationMethods,
-  // The systems download pairs, never one language.
-  downloadLanguage: language =>
-    NativeSystemSetup.downloadLanguagePair(
-      language,
-      language === 'en' ? 'zh-Hans' : 'en',
-    ),
+  downloadLanguage(language) {
+    const { source, target } = getReferencePair(language);
+    return NativeSystemSetup.downloadLanguagePair(source, target);
+  },
   removeLanguage: () => NativeSystemSetup.openTranslationSettings(),
 };
