@@ -29,7 +29,7 @@ async function captureDrafting(phone: Phone, save: Save) {
   await save('empty');
   await tapControls(phone, 'buffer-toggle');
   await draftMessage(phone);
-  await phone.typeKeys('\b');
+  await phone.typeKeys('\nxiexie ');
   await save('typed');
   await phone.sendTouch('touchStart', [
     await phone.getCenter(getControl(phone, 'buffer-send')),

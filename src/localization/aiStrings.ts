@@ -37,7 +37,7 @@ export const aiStrings = defineStrings({
     name: 'Name',
     namePlaceholder: 'My provider',
     baseUrl: 'Base URL',
-    baseUrlHint: 'From your provider’s documentation. It starts with https://.',
+    baseUrlHint: 'The https address in your provider’s docs.',
     model: 'Model',
     modelHint: 'Exactly as your provider spells it.',
     apiKey: 'API key',

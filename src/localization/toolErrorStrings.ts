@@ -27,7 +27,7 @@ export const toolErrorStrings = defineStrings<
     },
     keyRefused: {
       title: 'Provider refused the key',
-      hint: 'Check the API key in Tuiqiao’s AI tab.',
+      hint: 'Check the API key.',
     },
     rateLimited: {
       title: 'Rate limited, try later',
@@ -43,15 +43,15 @@ export const toolErrorStrings = defineStrings<
     },
     unknownModel: {
       title: 'The provider doesn’t know this model',
-      hint: 'Check the model name in Tuiqiao’s AI tab.',
+      hint: 'Check the model name.',
     },
     endpointNotFound: {
       title: 'No AI service at this address',
-      hint: 'Check the base URL in Tuiqiao’s AI tab. It often ends in /v1.',
+      hint: 'Check the base URL. It often ends in /v1.',
     },
     redirected: {
       title: 'The provider pointed to another address',
-      hint: 'Your text was not sent there. Check the base URL in Tuiqiao’s AI tab.',
+      hint: 'Your text was not sent there. Check the base URL.',
     },
     providerFailed: {
       title: 'The provider reported an error',
@@ -59,7 +59,7 @@ export const toolErrorStrings = defineStrings<
     },
     invalidReply: {
       title: 'The reply couldn’t be read',
-      hint: 'Check your network, and the base URL in Tuiqiao’s AI tab.',
+      hint: 'Check your network and the base URL.',
     },
     emptyReply: {
       title: 'The reply was empty',
@@ -121,7 +121,7 @@ export const toolErrorStrings = defineStrings<
     },
     keyRefused: {
       title: '服务商拒绝了密钥',
-      hint: '请在推敲的“AI”页检查 API 密钥。',
+      hint: '请检查 API 密钥。',
     },
     rateLimited: {
       title: '请求过于频繁，请稍后再试',
@@ -134,20 +134,20 @@ export const toolErrorStrings = defineStrings<
     noBalance: { title: '服务商账户余额不足', hint: '请到服务商的网站充值。' },
     unknownModel: {
       title: '服务商没有这个模型',
-      hint: '请在推敲的“AI”页检查模型名称。',
+      hint: '请检查模型名称。',
     },
     endpointNotFound: {
       title: '这个地址上没有 AI 服务',
-      hint: '请在推敲的“AI”页检查接口地址，通常以 /v1 结尾。',
+      hint: '请检查接口地址，通常以 /v1 结尾。',
     },
     redirected: {
       title: '服务商要求转到其他地址',
-      hint: '你的文字没有被转发。请在推敲的“AI”页检查接口地址。',
+      hint: '你的文字没有被转发。请检查接口地址。',
     },
     providerFailed: { title: '服务商返回了错误', hint: '请稍后重试。' },
     invalidReply: {
       title: '无法读取回复',
-      hint: '请检查网络，以及推敲“AI”页中的接口地址。',
+      hint: '请检查网络和接口地址。',
     },
     emptyReply: { title: '回复是空的', hint: '请重试，或换一个模型。' },
     cutOffReply: {
@@ -200,7 +200,7 @@ export const toolErrorStrings = defineStrings<
     },
     keyRefused: {
       title: '服務商拒絕了金鑰',
-      hint: '請在推敲的「AI」頁檢查 API 金鑰。',
+      hint: '請檢查 API 金鑰。',
     },
     rateLimited: {
       title: '請求過於頻繁，請稍後再試',
@@ -213,20 +213,20 @@ export const toolErrorStrings = defineStrings<
     noBalance: { title: '服務商帳戶餘額不足', hint: '請到服務商的網站儲值。' },
     unknownModel: {
       title: '服務商沒有這個模型',
-      hint: '請在推敲的「AI」頁檢查模型名稱。',
+      hint: '請檢查模型名稱。',
     },
     endpointNotFound: {
       title: '這個位址上沒有 AI 服務',
-      hint: '請在推敲的「AI」頁檢查 API 位址，通常以 /v1 結尾。',
+      hint: '請檢查 API 位址，通常以 /v1 結尾。',
     },
     redirected: {
       title: '服務商要求轉到其他位址',
-      hint: '你的文字沒有被轉送。請在推敲的「AI」頁檢查 API 位址。',
+      hint: '你的文字沒有被轉送。請檢查 API 位址。',
     },
     providerFailed: { title: '服務商傳回了錯誤', hint: '請稍後重試。' },
     invalidReply: {
       title: '無法讀取回覆',
-      hint: '請檢查網路，以及推敲「AI」頁中的 API 位址。',
+      hint: '請檢查網路和 API 位址。',
     },
     emptyReply: { title: '回覆是空的', hint: '請重試，或換一個模型。' },
     cutOffReply: {

@@ -19,6 +19,8 @@ export const toolStrings = defineStrings({
     translationNeedsFullAccess:
       'Your text is unchanged. Turning on Full Access in Settings may help.',
     waitingForProvider: 'Waiting for your provider…',
+    addSettingsHint: (hint: string) =>
+      `${hint} Your provider’s settings are in Tuiqiao’s AI tab.`,
     noPresets: 'No presets',
     noPresetsHint: 'Add one in Tuiqiao’s AI tab.',
     consentTitle: 'Send this text to your provider?',
@@ -56,6 +58,7 @@ export const toolStrings = defineStrings({
     translationNeedsFullAccess:
       '你的文字没有变动。可以试试在“设置”中开启完全访问。',
     waitingForProvider: '正在等待服务商回复…',
+    addSettingsHint: hint => `${hint}服务商设置在推敲的“AI”页。`,
     noPresets: '还没有预设',
     noPresetsHint: '请在推敲的“AI”页添加。',
     consentTitle: '把这段文字发给你的服务商？',
@@ -92,6 +95,7 @@ export const toolStrings = defineStrings({
     translationNeedsFullAccess:
       '你的文字沒有變動。可以試試在「設定」中開啟完整取用權限。',
     waitingForProvider: '正在等待服務商回覆…',
+    addSettingsHint: hint => `${hint}服務商設定在推敲的「AI」頁。`,
     noPresets: '還沒有預設',
     noPresetsHint: '請在推敲的「AI」頁新增。',
     consentTitle: '要把這段文字傳給你的服務商嗎？',

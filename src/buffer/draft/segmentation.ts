@@ -8,10 +8,11 @@ const URL =
 const CLOSING_MARKS = '”’」』）】》)\\]"\'';
 
 function createDelimiterPattern(marks: string): RegExp {
-  return new RegExp(
-    `${URL}|([${LINE_BREAK_CLASS}]\\s*)|([${marks}]+)[${CLOSING_MARKS}]*([ \\t\\u3000]*)`,
-    'g',
-  );
+  const lineBreak = `([${LINE_BREAK_CLASS}]\\s*)`;
+  const markRun = `([${marks}]+)[${CLOSING_MARKS}]*([ \\t\\u3000]*)`;
+  // Hermes would otherwise try every alternative at every character.
+  const firstCharacter = `(?=[hw${LINE_BREAK_CLASS}${marks}])`;
+  return new RegExp(`${firstCharacter}(?:${URL}|${lineBreak}|${markRun})`, 'g');
 }
 
 const SENTENCE_DELIMITER = createDelimiterPattern('。！？….!?');

@@ -99,8 +99,6 @@ export function useHoldGesture(options: HoldGestureOptions) {
     onResponderMove: handleMove,
     onResponderRelease: handleRelease,
     onResponderTerminate: endTouch,
-    // After a hold the touch is kept, so that `endTouch` runs only when the finger lifts.
-    onResponderTerminationRequest: () => press.current !== null,
   };
   return { viewRef, isPressed, responderProps };
 }

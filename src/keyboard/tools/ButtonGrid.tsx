@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { useBufferLayout } from '../buffer/useBufferHeight';
 import { KeyboardButton } from '../components/KeyboardButton';
 
 interface GridButton {
@@ -10,6 +11,7 @@ interface GridButton {
 }
 
 export function ButtonGrid({ buttons }: { buttons: readonly GridButton[] }) {
+  const cellStyle = styles[useBufferLayout()];
   return (
     <ScrollView contentContainerStyle={styles.grid}>
       {buttons.map(button => (
@@ -17,7 +19,7 @@ export function ButtonGrid({ buttons }: { buttons: readonly GridButton[] }) {
           key={button.testID}
           {...button}
           variant={button.isSelected ? 'primary' : 'fill'}
-          style={styles.cell}
+          style={[styles.cell, cellStyle]}
         />
       ))}
     </ScrollView>
@@ -31,5 +33,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 7,
     paddingBottom: 4,
   },
-  cell: { minWidth: '33.3%', maxWidth: '100%', flexGrow: 1 },
+  cell: { maxWidth: '100%' },
+  narrow: { minWidth: '50%' },
+  regular: { minWidth: '33.3%' },
+  wide: { minWidth: '16.6%' },
 });

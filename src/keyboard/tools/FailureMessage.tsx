@@ -18,6 +18,14 @@ const SETUP_ICONS: Partial<Record<ToolError, IconName>> = {
   deviceUnsupported: 'phone-portrait-outline',
 };
 
+const PROVIDER_SETTING_ERRORS: readonly ToolError[] = [
+  'keyRefused',
+  'unknownModel',
+  'endpointNotFound',
+  'redirected',
+  'invalidReply',
+];
+
 interface FailureMessageProps extends ToolFailure {
   onRetry?(): void;
 }
@@ -33,16 +41,21 @@ export function FailureMessage({
   const { title, hint } = useStrings(toolErrorStrings)[error];
   const hasFullAccess = useStore(host, state => state.hasFullAccess);
   const setupIcon = SETUP_ICONS[error];
-  const mayNeedFullAccess = error === 'translationFailed' && !hasFullAccess;
+
+  function getHint(): string {
+    if (error === 'translationFailed' && !hasFullAccess) {
+      return strings.translationNeedsFullAccess;
+    }
+    return PROVIDER_SETTING_ERRORS.includes(error)
+      ? strings.addSettingsHint(hint)
+      : hint;
+  }
+
   return (
     <PanelMessage
       icon={setupIcon ?? 'alert-circle-outline'}
       title={title}
-      detail={
-        mayNeedFullAccess
-          ? strings.translationNeedsFullAccess
-          : (detail ?? hint)
-      }
+      detail={detail ?? getHint()}
       isError={setupIcon === undefined}
     >
       {onRetry && setupIcon === undefined && (
