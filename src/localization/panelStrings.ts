@@ -18,6 +18,15 @@ export const panelStrings = defineStrings({
     noRecentSymbols: 'No recent symbols',
     noRecentSymbolsDetail:
       'Pick a category above. The symbols you use will appear here.',
+    schemeGlyphs: {
+      pinyin: '拼',
+      t9: '九',
+      doublePinyin: '双',
+      wubi86: '五',
+      wubiPinyin: '五拼',
+      english: 'En',
+      chord: '并',
+    },
     settingsTitle: 'Schemes and settings',
     traditional: 'Traditional',
     oneHanded: 'One-handed',
@@ -52,6 +61,15 @@ export const panelStrings = defineStrings({
     },
     noRecentSymbols: '还没有用过符号',
     noRecentSymbolsDetail: '在上方选一个分类，用过的符号会出现在这里。',
+    schemeGlyphs: {
+      pinyin: '拼',
+      t9: '九',
+      doublePinyin: '双',
+      wubi86: '五',
+      wubiPinyin: '五拼',
+      english: 'En',
+      chord: '并',
+    },
     settingsTitle: '输入方案与设置',
     traditional: '繁体输出',
     oneHanded: '单手模式',
@@ -63,7 +81,8 @@ export const panelStrings = defineStrings({
     hide: '收起键盘',
     heights: { small: '高度：低', medium: '高度：中', large: '高度：高' },
     hapticsNeedFullAccess: '按键振动需要完全访问权限',
-    fullAccessSteps: '请在“设置 › 通用 › 键盘 › 键盘 › 推敲输入法”中允许。',
+    fullAccessSteps:
+      '请前往“设置 › 通用 › 键盘 › 键盘 › 推敲输入法”，打开“允许完全访问”。',
   },
   'zh-Hant': {
     symbolCategories: {
@@ -81,6 +100,15 @@ export const panelStrings = defineStrings({
     },
     noRecentSymbols: '還沒有用過符號',
     noRecentSymbolsDetail: '在上方選一個分類，用過的符號會出現在這裡。',
+    schemeGlyphs: {
+      pinyin: '拼',
+      t9: '九',
+      doublePinyin: '雙',
+      wubi86: '五',
+      wubiPinyin: '五拼',
+      english: 'En',
+      chord: '並',
+    },
     settingsTitle: '輸入方案與設定',
     traditional: '繁體輸出',
     oneHanded: '單手模式',
@@ -92,6 +120,7 @@ export const panelStrings = defineStrings({
     hide: '收合鍵盤',
     heights: { small: '高度：低', medium: '高度：中', large: '高度：高' },
     hapticsNeedFullAccess: '按鍵震動需要完整取用權限',
-    fullAccessSteps: '請在「設定 › 一般 › 鍵盤 › 鍵盤 › 推敲輸入法」中允許。',
+    fullAccessSteps:
+      '請前往「設定 › 一般 › 鍵盤 › 鍵盤 › 推敲輸入法」，開啟「允許完整取用」。',
   },
 });

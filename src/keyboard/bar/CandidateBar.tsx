@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { barStrings } from '../../localization/barStrings';
+import { EdgeFade } from '../components/EdgeFade';
 import { KeyboardButton } from '../components/KeyboardButton';
 import { KeyboardText } from '../components/KeyboardText';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
@@ -10,7 +11,9 @@ import { useMode, useSurface } from '../Surface';
 import { usePalette } from '../usePalette';
 import { CandidateStrip } from './CandidateStrip';
 import { CompositionText } from './CompositionText';
-import { EdgeFade } from './EdgeFade';
+
+/** English words are long, and three of them should fit. */
+const ENGLISH_SIZE_REDUCTION = 3;
 
 /** The composition over its candidates, or suggestions with a way to dismiss them. */
 export const CandidateBar = memo(function CandidateBarView({
@@ -23,6 +26,7 @@ export const CandidateBar = memo(function CandidateBarView({
   const palette = usePalette();
   const strings = useStrings(barStrings);
   const isComposing = useMode(mode => mode.isComposing);
+  const isEnglish = useMode(mode => mode.scheme.kind === 'english');
   const hasCandidates = useStore(
     session.composition,
     state => state.candidates.length > 0,
@@ -35,8 +39,10 @@ export const CandidateBar = memo(function CandidateBarView({
 
   return (
     <>
-      <CandidateStrip textSize={textSize} />
-      <EdgeFade />
+      <CandidateStrip
+        textSize={isEnglish ? textSize - ENGLISH_SIZE_REDUCTION : textSize}
+      />
+      <EdgeFade color={palette.background} />
       {isComposing && !hasCandidates && (
         <KeyboardText
           size={14}
@@ -57,7 +63,7 @@ export const CandidateBar = memo(function CandidateBarView({
       {hasCandidates && (
         <View style={[styles.trailing, isComposing && styles.belowComposition]}>
           <View
-            style={[styles.divider, { backgroundColor: palette.keyShadow }]}
+            style={[styles.divider, { backgroundColor: palette.secondaryText }]}
           />
           {isComposing ? (
             <KeyboardButton
@@ -101,5 +107,5 @@ const styles = StyleSheet.create({
   emptyText: { position: 'absolute', left: 14, right: 14, bottom: 8 },
   trailing: { flexDirection: 'row', alignItems: 'center' },
   belowComposition: { top: 7 },
-  divider: { width: 1, height: 20, opacity: 0.5 },
+  divider: { width: 1, height: 20, opacity: 0.3 },
 });

@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -35,8 +41,13 @@ export function CandidateStrip({ textSize }: { textSize: number }) {
   const { session, services } = useKeyboardRuntime();
   const palette = usePalette();
   const width = useStore(services.host, state => state.width);
-  const { candidates, highlightedIndex, candidateKind, keyLabels } =
-    useStoreState(session.composition);
+  const {
+    candidates,
+    hasMoreCandidates,
+    highlightedIndex,
+    candidateKind,
+    keyLabels,
+  } = useStoreState(session.composition);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollX = useRef(0);
   // A conversion's list grows while it is scrolled; its key labels identify it.
@@ -53,6 +64,16 @@ export function CandidateStrip({ textSize }: { textSize: number }) {
       scrollRef.current?.scrollTo({ x: highlightX, animated: false });
     }
   }, [list, highlightX]);
+
+  // A row that is not full cannot scroll, so scrolling would never load the rest.
+  const hasFreeSpace =
+    hasMoreCandidates &&
+    (offsets[offsets.length - 1] ?? 0) + 2 * MIN_TARGET_SIZE < width;
+  useLayoutEffect(() => {
+    if (hasFreeSpace) {
+      session.loadCandidates(Math.ceil(width / MIN_TARGET_SIZE) + 1);
+    }
+  }, [session, hasFreeSpace, width, list]);
 
   function handleScroll({
     nativeEvent: { contentOffset, contentSize },

@@ -108,8 +108,8 @@ export const KeyCap = memo(function KeyCapView({
     >
       <KeyFace
         appearance={appearance}
-        hint={isHeldInChord ? '' : hint}
-        width={key.frame.width}
+        hint={hint}
+        frame={key.frame}
         metrics={metrics}
         palette={palette}
       />

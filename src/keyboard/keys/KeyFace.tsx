@@ -4,17 +4,21 @@ import type { KeyboardMetrics } from '../../styles/keyboardMetrics';
 import type { KeyboardPalette } from '../../styles/KeyboardPalette';
 import { KeyboardIcon } from '../components/KeyboardIcon';
 import { KeyboardText } from '../components/KeyboardText';
+import type { Frame } from '../layout/keyGeometry';
 import { estimateTextWidth, getPunctuationOffset } from '../layout/textMetrics';
 import type { KeyAppearance } from './keyAppearance';
 
 const LABEL_PADDING = 3;
 const MIN_LABEL_SIZE = 9;
 const WORD_LABEL_SCALE = 0.84;
+const MIN_SUFFIX_WIDTH = 30;
+/** A lower key has no room for the hint above its label. */
+const MIN_STACKED_HEIGHT = 38;
 
 interface KeyFaceProps {
   appearance: KeyAppearance;
   hint: string;
-  width: number;
+  frame: Frame;
   metrics: KeyboardMetrics;
   palette: KeyboardPalette;
 }
@@ -42,15 +46,17 @@ function getLabelSize(
 export const KeyFace = memo(function KeyFaceView({
   appearance,
   hint,
-  width,
+  frame,
   metrics,
   palette,
 }: KeyFaceProps) {
   const { fill, label, labelStyle, suffix, icon, isUnderlined } = appearance;
   const color = fill === 'accent' ? palette.onAccentFill : palette.text;
-  const size = getLabelSize(appearance, metrics, width);
+  const size = getLabelSize(appearance, metrics, frame.width);
+  const hasCornerHint =
+    frame.height < MIN_STACKED_HEIGHT && frame.width > frame.height;
   const labelOffset = {
-    top: hint === '' ? 0 : metrics.hintSize / 2,
+    top: hint === '' || hasCornerHint ? 0 : metrics.hintSize / 2,
     left: getPunctuationOffset(label ?? '', size),
   };
   return (
@@ -58,10 +64,11 @@ export const KeyFace = memo(function KeyFaceView({
       {hint !== '' && (
         <KeyboardText
           size={metrics.hintSize}
-          color={palette.secondaryText}
+          color={fill === 'accent' ? color : palette.secondaryText}
           numberOfLines={1}
           style={[
             styles.hint,
+            hasCornerHint && styles.cornerHint,
             { marginLeft: 2 * getPunctuationOffset(hint, metrics.hintSize) },
           ]}
         >
@@ -83,7 +90,7 @@ export const KeyFace = memo(function KeyFaceView({
           style={labelOffset}
         >
           {label}
-          {suffix !== undefined && (
+          {suffix !== undefined && frame.width >= MIN_SUFFIX_WIDTH && (
             <KeyboardText
               size={metrics.hintSize + 0.5}
               color={color}
@@ -106,5 +113,6 @@ const styles = StyleSheet.create({
     right: 0,
     textAlign: 'center',
   },
+  cornerHint: { right: 5, textAlign: 'right' },
   underline: { width: 12, height: 2, borderRadius: 1 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useEnvironment } from '../../hooks/useEnvironment';
 import { useStore } from '../../hooks/useStore';
 import {
   POPUP_SHADOW,
@@ -31,6 +32,7 @@ function getVerticalFrame(key: PositionedKey, { barHeight }: KeyboardMetrics) {
 export function KeyPopup({ metrics }: { metrics: KeyboardMetrics }) {
   const { tracker } = useSurface();
   const palette = usePalette();
+  const { colorScheme } = useEnvironment();
   const key = useStore(tracker.state, state =>
     (state.activeKey !== null && isOutputKey(state.activeKey)) ||
     state.phase === 'swipe' ||
@@ -46,10 +48,13 @@ export function KeyPopup({ metrics }: { metrics: KeyboardMetrics }) {
   if (key === null) {
     return null;
   }
+  // A shadow does not show on a dark background.
+  const borderColor =
+    colorScheme === 'dark' ? palette.secondaryText : palette.separator;
   const popupStyle = [
     styles.popup,
     getVerticalFrame(key, metrics),
-    { backgroundColor: palette.key, borderColor: palette.separator },
+    { backgroundColor: palette.key, borderColor },
   ];
 
   if (menu !== null) {

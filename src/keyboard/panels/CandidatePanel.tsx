@@ -19,7 +19,7 @@ import { packRows, type PackedItem } from './packRows';
 
 const PAGE_SIZE = 60;
 const MIN_COLUMN_WIDTH = 58;
-const SIDE_COLUMN_WIDTH = 62;
+const SIDE_COLUMN_WIDTH = 70;
 const LIST_PADDING = 4;
 
 /** Every candidate of the composition, loaded a page at a time. */

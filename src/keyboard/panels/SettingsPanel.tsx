@@ -5,7 +5,6 @@ import { useStore, useStoreState } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { panelStrings } from '../../localization/panelStrings';
 import { getSchemeName } from '../../localization/schemeNameStrings';
-import type { BuiltinSchemeId, Scheme } from '../../storage/models';
 import {
   THEME_IDS,
   type Settings,
@@ -22,15 +21,6 @@ import { useMode, useSurface } from '../Surface';
 import { usePalette } from '../usePalette';
 import { SettingsTile, type Tile } from './SettingsTile';
 
-const SCHEME_GLYPHS: Record<BuiltinSchemeId, string> = {
-  pinyin: '拼',
-  t9: '九',
-  doublePinyin: '双',
-  wubi86: '五',
-  wubiPinyin: '五拼',
-  english: 'En',
-  chord: '并',
-};
 const KEYBOARD_HEIGHTS: readonly Settings['keyboardHeight'][] = [
   'small',
   'medium',
@@ -43,12 +33,6 @@ const PARTIAL_TILE_RATIO = 0.7;
 
 function getNextValue<Value>(values: readonly Value[], value: Value): Value {
   return values[(values.indexOf(value) + 1) % values.length];
-}
-
-function getSchemeGlyph(scheme: Scheme): string {
-  return scheme.kind === 'imported'
-    ? getFirstGrapheme(scheme.name)
-    : SCHEME_GLYPHS[scheme.kind];
 }
 
 /** The scheme switcher and the quick settings. */
@@ -85,7 +69,10 @@ export function SettingsPanel() {
     id: `scheme-${scheme.id}`,
     role: 'radio',
     label: getSchemeName(scheme, language),
-    glyph: getSchemeGlyph(scheme),
+    glyph:
+      scheme.kind === 'imported'
+        ? getFirstGrapheme(scheme.name)
+        : strings.schemeGlyphs[scheme.kind],
     isChecked: scheme.id === schemeId,
     onPress: () => runAndClose(() => session.selectScheme(scheme.id)),
   }));

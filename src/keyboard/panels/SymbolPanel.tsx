@@ -6,6 +6,7 @@ import { useStrings } from '../../hooks/useStrings';
 import { panelStrings } from '../../localization/panelStrings';
 import { CONTROL_RADIUS, PANEL_MARGIN } from '../../styles/keyboardMetrics';
 import { DeleteButton } from '../components/DeleteButton';
+import { EdgeFade } from '../components/EdgeFade';
 import { KeyboardButton } from '../components/KeyboardButton';
 import { KeyboardText } from '../components/KeyboardText';
 import { PanelFrame } from '../components/PanelFrame';
@@ -77,6 +78,7 @@ export function SymbolPanel() {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
         style={styles.categories}
+        contentContainerStyle={styles.categoryRow}
       >
         {CATEGORY_IDS.map(id => (
           <KeyboardButton
@@ -91,6 +93,7 @@ export function SymbolPanel() {
           />
         ))}
       </ScrollView>
+      <EdgeFade color={palette.panel} />
       <DeleteButton style={styles.delete} />
     </>
   );
@@ -151,6 +154,7 @@ export function SymbolPanel() {
 
 const styles = StyleSheet.create({
   categories: { flex: 1 },
+  categoryRow: { paddingRight: 12 },
   category: { paddingHorizontal: 0 },
   delete: { width: 54 },
   grid: {
