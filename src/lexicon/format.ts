@@ -33,6 +33,9 @@ export const SECTION_NAMES = [
   'trigramStarts',
   'trigrams',
   'nodeWordStarts',
+  'wordVectorIndexes',
+  'historyVectors',
+  'followingVectors',
 ] as const;
 
 export type SectionName = (typeof SECTION_NAMES)[number];

@@ -2,7 +2,6 @@ import { pinyin } from 'pinyin-pro';
 import { FIRST_WORD_ID } from '../../../src/engine/pinyin/modelFormat';
 import { PINYIN_SYLLABLES } from '../../../src/engine/pinyin/spellings/syllables';
 
-/** The first two also start a clause in the model. */
 const BOUNDARY_MARKS = ['，', '。', '？', '！'];
 export const BOUNDARY_MARK_IDS = BOUNDARY_MARKS.map(
   (_, index) => FIRST_WORD_ID + index,
@@ -17,7 +16,8 @@ export class Vocabulary {
   /** By id: the probability of each code, given the text. */
   readonly readings: Map<string, number>[] = [];
   private readonly ids = new Map<string, number>();
-  private readonly traditionalCharacters = new Set<string>();
+  /** OpenCC keeps 麽 as a Simplified form, but the sources use it only as a variant of 么. */
+  private readonly traditionalCharacters = new Set(['麽']);
 
   /** `traditionalTable` is OpenCC's `TSCharacters.txt`. */
   constructor(traditionalTable: string) {

@@ -13,6 +13,7 @@ import {
   packNgrams,
   type NumberedReading,
 } from './packNgrams';
+import type { PackedVectors } from './packVectors';
 import type { Vocabulary } from './Vocabulary';
 
 function writeLexicon(
@@ -96,15 +97,28 @@ export function compilePinyinLexicon(
   vocabulary: Vocabulary,
   model: BackoffModel,
   textFrequencies: Float64Array,
+  { vectorIndexes, ...vectors }: PackedVectors,
 ): Uint8Array {
   // Word ids follow the trie's layout, so a draft is compiled first, with the vocabulary's ids in their place.
   const draftBytes = writeLexicon(vocabulary, textFrequencies, word => word);
   const draft = new Lexicon(draftBytes.buffer, 'draft');
   const { readings, sections } = numberWords(draft, vocabulary, model);
+  const wordCount = sections.wordCosts.length;
+  const wordVectorIndexes = new Uint32Array(wordCount);
+  readings.forEach((wordReadings, word) =>
+    wordReadings.forEach(({ wordId }) => {
+      wordVectorIndexes[wordId] = vectorIndexes[word];
+    }),
+  );
   return writeLexicon(
     vocabulary,
     textFrequencies,
     word => readings[word][0]?.wordId ?? UNKNOWN_WORD_ID,
-    { ...sections, ...packNgrams(model, readings, sections.wordCosts.length) },
+    {
+      ...sections,
+      ...packNgrams(model, readings, wordCount),
+      wordVectorIndexes,
+      ...vectors,
+    },
   );
 }

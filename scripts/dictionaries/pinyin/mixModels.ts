@@ -10,44 +10,13 @@ const WORD_LIST_WEIGHT = 0.05;
 export interface Components {
   /** A model without punctuation. */
   plain: BackoffModel;
-  /** A model with punctuation, the only source of clause boundaries. */
+  /** A model that predicts punctuation, though nothing after it. */
   punctuated: BackoffModel;
   wordListProbabilities: Float64Array;
 }
 
 function mergeMark(word: number): number {
   return BOUNDARY_MARK_IDS.includes(word) ? BOUNDARY_WORD_ID : word;
-}
-
-/** Like `getTrigramProbability`, with `BOUNDARY_WORD_ID` standing for the model's punctuation marks. */
-function getPunctuatedProbability(
-  model: BackoffModel,
-  first: number,
-  second: number,
-  word: number,
-): number {
-  const [comma, fullStop] = BOUNDARY_MARK_IDS;
-  if (word === BOUNDARY_WORD_ID) {
-    return BOUNDARY_MARK_IDS.reduce(
-      (sum, mark) => sum + getPunctuatedProbability(model, first, second, mark),
-      0,
-    );
-  }
-  if (second === BOUNDARY_WORD_ID) {
-    return (
-      (model.getBigramProbability(comma, word) +
-        model.getBigramProbability(fullStop, word)) /
-      2
-    );
-  }
-  if (first === BOUNDARY_WORD_ID) {
-    return (
-      (model.getTrigramProbability(comma, second, word) +
-        model.getTrigramProbability(fullStop, second, word)) /
-      2
-    );
-  }
-  return model.getTrigramProbability(first, second, word);
 }
 
 /** `UNKNOWN_WORD_ID` as `first`, or as both `first` and `second`, shortens the history. */
@@ -57,39 +26,39 @@ function getMixedProbability(
   second: number,
   word: number,
 ): number {
-  const boundaryProbability = getPunctuatedProbability(
-    punctuated,
-    first,
-    second,
-    BOUNDARY_WORD_ID,
+  const boundaryProbability = BOUNDARY_MARK_IDS.reduce(
+    (sum, mark) => sum + punctuated.getTrigramProbability(first, second, mark),
+    0,
   );
   if (word === BOUNDARY_WORD_ID) {
     return boundaryProbability;
   }
+
   return (
-    PUNCTUATED_WEIGHT *
-      getPunctuatedProbability(punctuated, first, second, word) +
+    PUNCTUATED_WEIGHT * punctuated.getTrigramProbability(first, second, word) +
     (1 - boundaryProbability) *
       (PLAIN_WEIGHT * plain.getTrigramProbability(first, second, word) +
         WORD_LIST_WEIGHT * wordListProbabilities[word])
   );
 }
 
-function addNgrams(mixed: BackoffModel, source: BackoffModel): void {
-  const { bigrams, trigrams } = source;
+function addNgrams(
+  mixed: BackoffModel,
+  { bigrams, trigrams }: BackoffModel,
+): void {
   for (let index = 0; index < bigrams.count; index++) {
-    const previous = mergeMark(bigrams.contexts[index]);
-    mixed.bigrams.addNgram(previous, mergeMark(bigrams.words[index]));
+    mixed.bigrams.addNgram(
+      bigrams.contexts[index],
+      mergeMark(bigrams.words[index]),
+    );
   }
   for (let index = 0; index < trigrams.count; index++) {
-    const first = mergeMark(bigrams.contexts[trigrams.contexts[index]]);
-    const second = mergeMark(bigrams.words[trigrams.contexts[index]]);
+    const first = bigrams.contexts[trigrams.contexts[index]];
+    const second = bigrams.words[trigrams.contexts[index]];
     const word = mergeMark(trigrams.words[index]);
-    if (second !== BOUNDARY_WORD_ID) {
-      // The decoder looks for a trigram only where it has found its last two words as a bigram.
-      mixed.bigrams.addNgram(second, word);
-      mixed.trigrams.addNgram(mixed.bigrams.addNgram(first, second), word);
-    }
+    // The decoder looks for a trigram only where it has found its last two words as a bigram.
+    mixed.bigrams.addNgram(second, word);
+    mixed.trigrams.addNgram(mixed.bigrams.addNgram(first, second), word);
   }
 }
 

@@ -3,29 +3,37 @@ import type { Vocabulary } from './Vocabulary';
 
 const ITERATION_COUNT = 8;
 
+/** Returns how often each word follows, when the previous words occur with `frequencies`. */
+export function predictFrequencies(
+  { bigrams, unigramProbabilities, unigramBackoffWeights }: BackoffModel,
+  frequencies: Float64Array,
+): Float64Array {
+  const backoffMass = frequencies.reduce(
+    (sum, frequency, word) => sum + frequency * unigramBackoffWeights[word],
+    0,
+  );
+  const next = unigramProbabilities.map(
+    probability => probability * backoffMass,
+  );
+  for (let index = 0; index < bigrams.count; index++) {
+    const previous = bigrams.contexts[index];
+    const word = bigrams.words[index];
+    next[word] +=
+      frequencies[previous] *
+      (bigrams.probabilities[index] -
+        unigramBackoffWeights[previous] * unigramProbabilities[word]);
+  }
+  return next;
+}
+
 /**
  * Returns how often each word occurs: the stationary distribution of the bigrams. The unigrams do not say, because
  * smoothing makes them count a word's distinct contexts.
  */
 export function computeWordFrequencies(model: BackoffModel): Float64Array {
-  const { bigrams, unigramProbabilities, unigramBackoffWeights } = model;
-  let frequencies = unigramProbabilities;
+  let frequencies = model.unigramProbabilities;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    const backoffMass = frequencies.reduce(
-      (sum, frequency, word) => sum + frequency * unigramBackoffWeights[word],
-      0,
-    );
-    const next = unigramProbabilities.map(
-      probability => probability * backoffMass,
-    );
-    for (let index = 0; index < bigrams.count; index++) {
-      const previous = bigrams.contexts[index];
-      const word = bigrams.words[index];
-      next[word] +=
-        frequencies[previous] *
-        (bigrams.probabilities[index] -
-          unigramBackoffWeights[previous] * unigramProbabilities[word]);
-    }
+    const next = predictFrequencies(model, frequencies);
     const total = next.reduce((sum, frequency) => sum + frequency, 0);
     frequencies = next.map(frequency => frequency / total);
   }

@@ -12,6 +12,7 @@ import {
   COST_BIT_COUNT,
   MAX_STORED_COST,
 } from './modelFormat';
+import { WordVectors } from './WordVectors';
 
 /** Characters of the context that are searched for one word. */
 const MAX_CONTEXT_WORD_LENGTH = 4;
@@ -38,12 +39,26 @@ export function findElement(
     : NOT_FOUND;
 }
 
+function startsWithBoundary(
+  elements: UintArray,
+  starts: UintArray,
+  listIndex: number,
+): boolean {
+  const start = starts[listIndex];
+  return (
+    start < starts[listIndex + 1] &&
+    elements[start] >> COST_BIT_COUNT === BOUNDARY_WORD_ID
+  );
+}
+
 /** The backoff trigram model in the built-in Pinyin lexicon. */
 export class LanguageModel {
   readonly sections: Sections;
+  readonly vectors: WordVectors;
 
   constructor(readonly lexicon: Lexicon) {
     this.sections = lexicon.sections;
+    this.vectors = new WordVectors(lexicon.sections);
   }
 
   findContextIndex(previousWordId: number, wordId: number): number {
@@ -99,6 +114,38 @@ export class LanguageModel {
       ? this.getContextBackoffCost(history) +
           (bigrams[bigram] & MAX_STORED_COST)
       : trigrams[trigram] & MAX_STORED_COST;
+  }
+
+  /** Equals `getCost(history, BOUNDARY_WORD_ID)`, but needs no search: a boundary is first in its lists. */
+  getBoundaryCost(history: History): number {
+    const { bigrams, bigramStarts, trigrams, trigramStarts, wordCosts } =
+      this.sections;
+    const { wordId, contextIndex } = history;
+    if (
+      contextIndex !== NOT_FOUND &&
+      startsWithBoundary(trigrams, trigramStarts, contextIndex)
+    ) {
+      return trigrams[trigramStarts[contextIndex]] & MAX_STORED_COST;
+    }
+    return startsWithBoundary(bigrams, bigramStarts, wordId)
+      ? this.getContextBackoffCost(history) +
+          (bigrams[bigramStarts[wordId]] & MAX_STORED_COST)
+      : this.getBackoffCost(history) + wordCosts[BOUNDARY_WORD_ID];
+  }
+
+  /** Like `getContextCost`, for a history of one word. */
+  getBigramContextCost(previousWordId: number, wordId: number): number {
+    const { bigrams, bigramStarts, wordCosts, wordBackoffCosts } =
+      this.sections;
+    const bigram = findElement(
+      bigrams,
+      bigramStarts[previousWordId],
+      bigramStarts[previousWordId + 1],
+      wordId,
+    );
+    return bigram === NOT_FOUND
+      ? wordBackoffCosts[previousWordId] - BACKOFF_COST_BIAS
+      : (bigrams[bigram] & MAX_STORED_COST) - wordCosts[wordId];
   }
 
   /** How much `history` raises the cost of `wordId` over its unigram cost; negative when it predicts the word. */

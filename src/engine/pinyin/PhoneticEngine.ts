@@ -16,10 +16,12 @@ import { WordReader } from './candidates/WordReader';
 import type { KeyPress } from './graph/graphTypes';
 import { SpellingTrie } from './graph/SpellingTrie';
 import { LanguageModel } from './LanguageModel';
-import type { SearchResources } from './lattice/ColumnBuilder';
+import { buildInitialsColumn } from './lattice/buildInitialsColumn';
 import { EntryScorer } from './lattice/EntryScorer';
 import { Lattice } from './lattice/Lattice';
+import type { Column, SearchResources } from './lattice/latticeTypes';
 import { RangeScorer } from './lattice/RangeScorer';
+import { findSelectedPaths } from './learning/findSelectedPaths';
 import { learnCommit } from './learning/learnCommit';
 import { LearnedWords } from './learning/LearnedWords';
 import { PLAIN_NOTATION, skipSeparators, type Notation } from './Notation';
@@ -94,21 +96,32 @@ export class PhoneticEngine implements InputEngine {
 
   decode(input: DecodeInput): DecodeResult {
     const { resources, lattice } = this;
+    const { learnedWords } = resources;
     lattice.setInput(this.listPresses(input), input.context);
-    const ranking = new PathRanking(resources, lattice, input.keys.length);
-    const candidates = new CandidateIterator(
-      ranking,
+    const { endColumns, keyCount } = this.findEnd(input.keys);
+    const ranking = new PathRanking(
+      resources,
+      lattice,
       this.reader,
-      resources.learnedWords,
+      endColumns,
+      keyCount,
     );
-    const { first } = candidates;
+    const { bestPath } = ranking;
+    let paths = bestPath === null ? [] : [bestPath];
+    if (bestPath !== null && !learnedWords.isEmpty()) {
+      paths = findSelectedPaths(learnedWords, endColumns, bestPath).concat(
+        bestPath,
+      );
+    }
     const { keyLabels, rawText, spellingChoices } = this.notation.describeInput(
       input,
       {
-        syllableEnds: first === null ? [] : listSyllableEnds(first.path),
-        words: first === null ? [] : first.words,
+        syllableEnds:
+          paths.length > 1 ? listSyllableEnds(paths[0]) : ranking.syllableEnds,
+        words: paths[0]?.words ?? [],
       },
     );
+    const candidates = new CandidateIterator(paths, ranking, learnedWords);
     return {
       keyLabels,
       rawText,
@@ -130,18 +143,42 @@ export class PhoneticEngine implements InputEngine {
     this.lattice.clearColumns();
   }
 
+  /** Finds the columns after the last key that can be read; the keys after it stay in the composition. */
+  private findEnd(keys: string): { endColumns: Column[]; keyCount: number } {
+    const { resources, lattice } = this;
+    for (let keyCount = keys.length; keyCount > 0; keyCount--) {
+      const column = lattice.getColumn(keyCount);
+      const endColumns = [column, lattice.getCompletionColumn(keyCount)];
+      if (
+        resources.profile.searchesInitials &&
+        column.leadingMatches[0]?.penalty !== 0
+      ) {
+        endColumns.push(
+          buildInitialsColumn(
+            resources,
+            lattice.getColumn(0),
+            keys.slice(0, keyCount),
+            this.trie.getRoot(),
+          ),
+        );
+      }
+      if (endColumns.some(({ states }) => states.length > 0)) {
+        return { endColumns, keyCount };
+      }
+    }
+    return { endColumns: [], keyCount: 0 };
+  }
+
   private listPresses({
     keys,
     touchOffsets,
     lockedSpellings,
   }: DecodeInput): KeyPress[] {
-    const presses = keys
-      .split('')
-      .map((key, index): KeyPress => ({
-        key,
-        touchOffset: touchOffsets[index] ?? null,
-        lock: null,
-      }));
+    const presses = keys.split('').map((key, index): KeyPress => ({
+      key,
+      touchOffset: touchOffsets[index] ?? null,
+      lock: null,
+    }));
     let start = 0;
     for (const spelling of lockedSpellings) {
       start = skipSeparators(keys, start);

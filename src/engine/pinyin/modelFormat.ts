@@ -10,3 +10,8 @@ export const MAX_STORED_COST = (1 << COST_BIT_COUNT) - 1;
 
 /** Added to a stored backoff cost, which may be negative. */
 export const BACKOFF_COST_BIAS = 64;
+
+/** The components of a word vector; a multiple of 4. */
+export const VECTOR_LENGTH = 32;
+/** A stored component is a signed byte: the real one times this. */
+export const VECTOR_SCALE = 32;

@@ -7,9 +7,12 @@ export interface SearchProfile {
   /** The unfinished words that continue from a vertex. */
   prefixCount: number;
   /** An arc is dropped when it costs this much more than the best one at its vertex. */
-  exactMargin: number;
-  /** The same for an arc that ends in an inexact edge. */
-  inexactMargin: number;
+  arcMargin: number;
+  /** The same two limits for the words that end in an unfinished syllable, which the next key replaces. */
+  completionArcCount: number;
+  completionMargin: number;
+  /** When a few keys have added more than this, they are read again as abbreviations and typos. */
+  suspectCost: number;
   abbreviationPenalty: number;
   /** An unfinished last syllable costs the lesser of the first, and of the second times the number of keys. */
   completionPenalty: number;
@@ -24,8 +27,10 @@ export const LETTER_PROFILE: SearchProfile = {
   arcCount: 16,
   stateCount: 8,
   prefixCount: 16,
-  exactMargin: 70,
-  inexactMargin: 40,
+  arcMargin: 55,
+  completionArcCount: 6,
+  completionMargin: 30,
+  suspectCost: 160,
   abbreviationPenalty: 60,
   completionPenalty: 75,
   completionPenaltyPerKey: 30,
@@ -36,6 +41,7 @@ export const LETTER_PROFILE: SearchProfile = {
 /** Any two keys spell a syllable, so there is no evidence for an abbreviation or a missing key. */
 export const DOUBLE_PINYIN_PROFILE: SearchProfile = {
   ...LETTER_PROFILE,
+  suspectCost: 240,
   abbreviationPenalty: 90,
   correctsKeySequence: false,
   searchesInitials: false,
@@ -46,8 +52,10 @@ export const NINE_KEY_PROFILE: SearchProfile = {
   arcCount: 16,
   stateCount: 10,
   prefixCount: 24,
-  exactMargin: 60,
-  inexactMargin: 20,
+  arcMargin: 50,
+  completionArcCount: 6,
+  completionMargin: 20,
+  suspectCost: 260,
   abbreviationPenalty: 90,
   completionPenalty: 75,
   completionPenaltyPerKey: 6,

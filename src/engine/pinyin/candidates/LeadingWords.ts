@@ -1,97 +1,138 @@
+import { UNKNOWN_WORD_ID } from '../../../lexicon/format';
 import type { Lexicon } from '../../../lexicon/Lexicon';
 import { MinHeap } from '../../../lexicon/MinHeap';
-import type { LanguageModel } from '../LanguageModel';
 import {
+  countSyllables,
   isExactMatch,
+  isInitialState,
   type Arc,
   type Column,
   type Match,
+  type SearchResources,
 } from '../lattice/latticeTypes';
-import { BOUNDARY_WORD_ID } from '../modelFormat';
+import { FIRST_WORD_ID } from '../modelFormat';
+import { createPath, type Path } from './paths';
+import type { WordReader } from './WordReader';
 
 /** Where no word is spelled exactly, a reading is listed when its penalty is within this of the least one. */
 const PENALTY_MARGIN = 20;
 
+/** An arc of the lattice, or the entries `entry`..`entryEnd` of one node. */
 interface QueueItem {
-  arc: Arc;
-  /** The end of the entries that follow `arc.entry` in its node; 0 when the arc comes from the lattice. */
+  cost: number;
+  match: Match;
+  arc: Arc | null;
+  entry: number;
   entryEnd: number;
+}
+
+export function hasLeadingWords({
+  leadingMatches,
+  leadingArcs,
+}: Column): boolean {
+  return leadingMatches.length > 0 || leadingArcs.length > 0;
 }
 
 /** The words that the keys up to one column spell, best first. They are ranked on demand and kept for later keys. */
 export class LeadingWords {
-  /** The least penalty among the words; `Infinity` when there are none. */
+  /** The least penalty among the words. */
   readonly minPenalty: number;
-  private readonly rankedArcs: Arc[] = [];
+  /** The length of the best word; 0 when there is none. */
+  readonly syllableCount: number;
+  private readonly paths: Path[] = [];
   private readonly queue = new MinHeap<QueueItem>(
-    (left, right) => left.arc.cost - right.arc.cost,
+    (left, right) => left.cost - right.cost,
   );
+  private readonly lexicon: Lexicon;
 
   constructor(
-    { leadingMatches, leadingArcs }: Column,
-    private readonly lexicon: Lexicon,
-    model: LanguageModel,
+    { states, leadingMatches, leadingArcs }: Column,
+    { lexicon, model }: SearchResources,
+    private readonly reader: WordReader,
   ) {
-    const { nodeEntryStarts, nodeEntryCounts, entryCosts } = lexicon.sections;
-    const matches = [...leadingMatches, ...leadingArcs.map(arc => arc.match)];
+    this.lexicon = lexicon;
+    const matches = leadingMatches.concat(leadingArcs.map(arc => arc.match));
     this.minPenalty = matches.reduce(
       (penalty, match) => Math.min(penalty, match.penalty),
       Infinity,
     );
-    const isListed = (match: Match) =>
-      match.penalty <= this.minPenalty + PENALTY_MARGIN || isExactMatch(match);
-
-    for (const arc of leadingArcs) {
-      if (isListed(arc.match)) {
-        this.queue.push({ arc, entryEnd: 0 });
+    const [history] = matches[0].states;
+    // The start of a clause says little about a word that is typed by itself, so it then ranks by frequency alone.
+    const hasContext = history.wordId >= FIRST_WORD_ID;
+    const contextArcs = hasContext
+      ? states
+          .flatMap(state => state.arcs)
+          .filter(arc => isInitialState(arc.previous))
+      : [];
+    for (const arc of leadingArcs.concat(contextArcs)) {
+      if (this.isListed(arc.match)) {
+        this.queue.push({
+          cost: arc.cost,
+          match: arc.match,
+          arc,
+          entry: 0,
+          entryEnd: 0,
+        });
       }
     }
-    for (const match of leadingMatches.filter(isListed)) {
-      const [previous] = match.states;
-      // The start of a text says little about a word that is typed by itself.
-      const contextCost =
-        previous.wordId === BOUNDARY_WORD_ID
-          ? 0
-          : model.getBackoffCost(previous);
-      for (let node = match.node; node < match.nodeEnd; node++) {
-        const entry = nodeEntryStarts[node];
-        if (nodeEntryCounts[node] > 0) {
-          const cost = entryCosts[entry] + match.penalty + contextCost;
-          this.queue.push({
-            arc: { cost, previous, match, entry, word: null },
-            entryEnd: entry + nodeEntryCounts[node],
-          });
-        }
+    const contextCost = hasContext ? model.getBackoffCost(history) : 0;
+    for (const match of leadingMatches) {
+      if (this.isListed(match)) {
+        this.queueEntries(match, contextCost);
       }
     }
+    const bestPath = this.getPath(0);
+    this.syllableCount =
+      bestPath === null ? 0 : countSyllables(bestPath.arc.match);
   }
 
-  /** Returns the arc at `rank`, or null past the last one. A word may occur twice. */
-  getArc(rank: number): Arc | null {
-    const { rankedArcs, queue, lexicon } = this;
-    while (rankedArcs.length <= rank) {
+  /** Returns the word at `rank`, or null past the last one. A word may occur twice. */
+  getPath(rank: number): Path | null {
+    const { paths, queue, lexicon } = this;
+    while (paths.length <= rank) {
       const item = queue.pop();
       if (item === undefined) {
         return null;
       }
-      const { arc, entryEnd } = item;
-      rankedArcs.push(arc);
-      const entry = arc.entry + 1;
+      const { cost, match, entry } = item;
+      const arc = item.arc ?? {
+        cost,
+        previous: match.states[0],
+        wordId: UNKNOWN_WORD_ID,
+        isBackoff: true,
+        match,
+        word: entry,
+      };
+      paths.push(createPath(null, arc, this.reader.readWord(arc), cost));
+      if (++item.entry < item.entryEnd) {
+        item.cost += lexicon.getCost(item.entry) - lexicon.getCost(entry);
+        queue.push(item);
+      }
+    }
+    return paths[rank];
+  }
+
+  private isListed(match: Match): boolean {
+    return (
+      match.penalty <= this.minPenalty + PENALTY_MARGIN || isExactMatch(match)
+    );
+  }
+
+  private queueEntries(match: Match, contextCost: number): void {
+    const { nodeEntryStarts, nodeEntryCounts, entryCosts } =
+      this.lexicon.sections;
+    for (let node = match.node; node < match.nodeEnd; node++) {
+      const entry = nodeEntryStarts[node];
+      const entryEnd = entry + nodeEntryCounts[node];
       if (entry < entryEnd) {
-        const cost =
-          arc.cost + lexicon.getCost(entry) - lexicon.getCost(arc.entry);
-        queue.push({
-          arc: {
-            cost,
-            previous: arc.previous,
-            match: arc.match,
-            entry,
-            word: null,
-          },
+        this.queue.push({
+          cost: entryCosts[entry] + match.penalty + contextCost,
+          match,
+          arc: null,
+          entry,
           entryEnd,
         });
       }
     }
-    return rankedArcs[rank];
   }
 }

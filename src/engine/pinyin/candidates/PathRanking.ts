@@ -1,26 +1,27 @@
-import type { SearchResources } from '../lattice/ColumnBuilder';
 import type { Lattice } from '../lattice/Lattice';
-import { countSyllables, type Column } from '../lattice/latticeTypes';
-import { LeadingWords } from './LeadingWords';
-import {
-  createWordPath,
-  listSyllableEnds,
-  sumPenalties,
-  type Path,
-} from './paths';
-import { SentenceSearch } from './SentenceSearch';
+import type { Column, SearchResources } from '../lattice/latticeTypes';
+import { LeadingWords, hasLeadingWords } from './LeadingWords';
+import { PathList } from './PathList';
+import { listSyllableEnds, sumPenalties, type Path } from './paths';
+import type { WordReader } from './WordReader';
+
+/** Further sentences would push the words, with which the user can fix the first one, out of sight. */
+const MAX_SENTENCE_COUNT = 5;
+/** A sentence is offered when it is within a margin of the best one: so much a key, up to a limit. */
+const SENTENCE_MARGIN_PER_KEY = 3.5;
+const MAX_SENTENCE_MARGIN = 50;
+/** A few keys are seldom a whole clause, so the cost of ending the clause is capped by their number. */
+const MAX_END_COST_PER_KEY = 3;
 
 /** Stands in for the cost of ending the clause when a word is typed by itself. */
 const LONE_WORD_COST = 5;
 /** A word that covers every key precedes the partial words when it costs less than this more than the best path. */
-const WHOLE_WORD_MARGIN = 90;
+const WHOLE_WORD_MARGIN = 75;
 /** Among the partial words, each syllable is worth this much: a common character precedes a very rare word. */
 const SYLLABLE_BONUS = 65;
-/** For a word that ends where the best path has no syllable boundary, when a whole syllable follows and when none does. */
+/** For a word that ends inside a syllable of the best path, when a whole syllable follows it and when none does. */
 const OTHER_SPLIT_PENALTY = 15;
 const DEAD_END_PENALTY = 80;
-/** Keys after a word that are searched for the next syllable. */
-const MAX_SYLLABLE_KEY_COUNT = 6;
 
 /** A position in the ranked words of one column. */
 interface WordCursor {
@@ -33,145 +34,130 @@ interface WordCursor {
 
 /** Orders the readings of one input: first the sentences and words that cover every key, then the partial words. */
 export class PathRanking {
-  /** Null when no key can be read. */
-  readonly bestPath: Path | null = null;
-  /** The columns that end at the last readable key. */
-  readonly endColumns: Column[] = [];
-  /** The number of keys that the latest path covers. */
-  keyCount: number;
-  private readonly sentences: SentenceSearch;
-  private nextSentence: Path | null;
+  readonly bestPath: Path | null;
+  readonly syllableEnds: readonly number[];
+  private readonly sentences: PathList;
   private readonly cursors: WordCursor[];
+  private sentenceRank = 0;
+  private maxSentenceCost = Infinity;
   private hasPartialWords = false;
-  private isBestPathPending = true;
 
+  /** `endColumns` end after `keyCount` keys. From then on `keyCount` is that of the latest path. */
   constructor(
     private readonly resources: SearchResources,
     private readonly lattice: Lattice,
-    private readonly inputKeyCount: number,
+    private readonly reader: WordReader,
+    endColumns: readonly Column[],
+    public keyCount: number,
   ) {
-    this.keyCount = inputKeyCount + 1;
-    while (
-      this.keyCount > 1 &&
-      !this.endColumns.some(({ states }) => states.length > 0)
-    ) {
-      this.endColumns = lattice.listEndColumns(--this.keyCount);
-    }
-    const isSpelledExactly = this.endColumns[0].leadingMatches.some(
-      match => match.penalty === 0,
+    const margin = Math.min(
+      keyCount * SENTENCE_MARGIN_PER_KEY,
+      MAX_SENTENCE_MARGIN,
     );
-    const initialsColumn =
-      resources.profile.searchesInitials && !isSpelledExactly
-        ? lattice.buildInitialsColumn()
-        : null;
-    if (initialsColumn !== null && this.keyCount === inputKeyCount) {
-      this.endColumns.push(initialsColumn);
-    }
-    this.sentences = new SentenceSearch(
-      this.endColumns,
-      resources.model,
-      this.keyCount,
-    );
-    this.nextSentence = this.sentences.findNextPath();
-    this.cursors = this.endColumns
+    this.sentences = new PathList(reader);
+    endColumns.forEach(column => this.addSentences(column, margin));
+    this.cursors = endColumns
       .filter(hasLeadingWords)
-      .map(column => this.createCursor(column, this.keyCount, LONE_WORD_COST));
-    this.bestPath = this.findWholePath(Infinity);
+      .map(column => this.createCursor(column, keyCount, LONE_WORD_COST));
+    this.bestPath = this.takeWholePath(Infinity);
+    this.syllableEnds =
+      this.bestPath === null ? [] : listSyllableEnds(this.bestPath);
+    this.maxSentenceCost = (this.bestPath?.cost ?? 0) + margin;
   }
 
+  /** Returns the paths after `bestPath`. */
   findNextPath(): Path | null {
     const { bestPath } = this;
-    if (this.isBestPathPending || bestPath === null) {
-      this.isBestPathPending = false;
-      return bestPath;
-    }
-    if (!this.hasPartialWords) {
-      const path = this.findWholePath(bestPath.cost + WHOLE_WORD_MARGIN);
+    if (!this.hasPartialWords && bestPath !== null) {
+      const path = this.takeWholePath(bestPath.cost + WHOLE_WORD_MARGIN);
       if (path !== null) {
         return path;
       }
-      this.addPartialWords(bestPath);
+      this.addPartialWords(sumPenalties(bestPath));
     }
     return this.takeWord(Infinity);
   }
 
-  private findWholePath(maxCost: number): Path | null {
-    const sentence = this.nextSentence;
-    const word = this.takeWord(sentence === null ? maxCost : sentence.cost);
-    if (word === null && sentence !== null) {
-      this.nextSentence = this.sentences.findNextPath();
+  private addSentences({ states }: Column, margin: number): void {
+    const maxEndCost = this.keyCount * MAX_END_COST_PER_KEY;
+    for (
+      let index = 0;
+      index < states.length && states[index].cost < this.maxSentenceCost;
+      index++
+    ) {
+      const state = states[index];
+      const endCost = Math.min(
+        this.resources.model.getBoundaryCost(state),
+        maxEndCost,
+      );
+      this.maxSentenceCost = Math.min(
+        this.maxSentenceCost,
+        state.cost + endCost + margin,
+      );
+      this.sentences.addArcs(state.arcs, endCost, this.maxSentenceCost);
+    }
+  }
+
+  private takeWholePath(maxWordCost: number): Path | null {
+    const sentence =
+      this.sentenceRank < MAX_SENTENCE_COUNT
+        ? this.sentences.getPath(this.sentenceRank)
+        : null;
+    if (sentence === null || sentence.cost >= this.maxSentenceCost) {
+      return this.takeWord(maxWordCost);
+    }
+    const word = this.takeWord(sentence.cost);
+    if (word === null) {
+      this.sentenceRank++;
     }
     return word ?? sentence;
   }
 
   /** Takes the best word of all cursors, if it costs less than `maxCost`. */
   private takeWord(maxCost: number): Path | null {
+    const { cursors } = this;
     let bestCursor: WordCursor | null = null;
-    let bestArc = null;
-    for (const cursor of this.cursors) {
-      const arc = cursor.words.getArc(cursor.rank);
-      if (arc !== null && arc.cost + cursor.offset < maxCost) {
-        maxCost = arc.cost + cursor.offset;
+    for (let index = 0, count = cursors.length; index < count; index++) {
+      const cursor = cursors[index];
+      const path = cursor.words.getPath(cursor.rank);
+      if (path !== null && path.cost + cursor.offset < maxCost) {
+        maxCost = path.cost + cursor.offset;
         bestCursor = cursor;
-        bestArc = arc;
       }
     }
-    if (bestCursor === null || bestArc === null) {
+    if (bestCursor === null) {
       return null;
     }
-    bestCursor.rank++;
     this.keyCount = bestCursor.keyCount;
-    return createWordPath(bestArc, maxCost);
+    return bestCursor.words.getPath(bestCursor.rank++);
   }
 
-  private addPartialWords(bestPath: Path): void {
+  /** A penalty that the best path pays too does not count against a word. */
+  private addPartialWords(bestPenalty: number): void {
     const { cursors, lattice } = this;
     this.hasPartialWords = true;
-    const bestPenalty = sumPenalties(bestPath);
     for (const cursor of cursors) {
       cursor.offset = -Math.min(cursor.words.minPenalty, bestPenalty);
     }
-    const syllableEnds = listSyllableEnds(bestPath);
     for (let keyCount = 1; keyCount < this.keyCount; keyCount++) {
       const column = lattice.getColumn(keyCount);
       if (!hasLeadingWords(column)) {
         continue;
       }
-      if (syllableEnds.includes(keyCount)) {
+      if (this.syllableEnds.includes(keyCount)) {
         const cursor = this.createCursor(column, keyCount, 0);
         cursor.offset = -Math.min(cursor.words.minPenalty, bestPenalty);
         cursors.push(cursor);
       } else if (column.leadingMatches[0]?.edge?.isExact) {
-        const penalty = this.startsSyllable(keyCount)
+        const penalty = lattice.graph.startsExactSyllable(keyCount)
           ? OTHER_SPLIT_PENALTY
           : DEAD_END_PENALTY;
         cursors.push(this.createCursor(column, keyCount, penalty));
       }
     }
     for (const cursor of cursors) {
-      const arc = cursor.words.getArc(0);
-      cursor.offset -=
-        arc === null ? 0 : SYLLABLE_BONUS * countSyllables(arc.match);
+      cursor.offset -= SYLLABLE_BONUS * cursor.words.syllableCount;
     }
-  }
-
-  private startsSyllable(keyCount: number): boolean {
-    const { vertices, vertexIndexes } = this.lattice.graph;
-    const start = vertexIndexes[keyCount];
-    const lastKeyCount = Math.min(
-      keyCount + MAX_SYLLABLE_KEY_COUNT,
-      this.inputKeyCount,
-    );
-    for (let end = keyCount + 1; end <= lastKeyCount; end++) {
-      if (
-        vertices[vertexIndexes[end]].edges.some(
-          edge => edge.isExact && edge.start === start,
-        )
-      ) {
-        return true;
-      }
-    }
-    return false;
   }
 
   private createCursor(
@@ -179,12 +165,11 @@ export class PathRanking {
     keyCount: number,
     offset: number,
   ): WordCursor {
-    const { lexicon, model } = this.resources;
-    column.leadingWords ??= new LeadingWords(column, lexicon, model);
+    column.leadingWords ??= new LeadingWords(
+      column,
+      this.resources,
+      this.reader,
+    );
     return { words: column.leadingWords, rank: 0, keyCount, offset };
   }
-}
-
-function hasLeadingWords({ leadingMatches, leadingArcs }: Column): boolean {
-  return leadingMatches.length > 0 || leadingArcs.length > 0;
 }

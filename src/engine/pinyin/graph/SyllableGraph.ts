@@ -2,111 +2,66 @@ import { SEPARATOR_KEY } from '../../InputEngine';
 import type { SearchProfile } from '../searchProfiles';
 import type { SpellingKind } from '../spellings/Spelling';
 import {
+  DOUBLED_KEY_PENALTY,
   OMITTED_KEY_PENALTY,
   SWAPPED_KEYS_PENALTY,
-  addDoubling,
   addOmissions,
   addSubstitutions,
 } from './corrections';
 import type { Cursor, Edge, KeyPress, Vertex } from './graphTypes';
 import type { SpellingTrie } from './SpellingTrie';
 
+const MAX_SYLLABLE_KEY_COUNT = 'zhuang'.length;
+
 const FUZZY_PENALTY = 30;
 /** For a misspelling that a spelling table lists. */
 const LISTED_CORRECTION_PENALTY = 50;
 /** For an abbreviation where no whole syllable ends: whoever abbreviates one syllable abbreviates the next. */
 const REPEATED_ABBREVIATION_PENALTY = 30;
+/** The dearest substitutions that are tried for a suspect key, and for a touch near the border of any other key. */
+const MAX_SUBSTITUTION_PENALTY = 110;
+const MAX_UNSUSPECTED_SUBSTITUTION_PENALTY = 45;
 
-function isSamePress(left: KeyPress, right: KeyPress): boolean {
-  return (
-    left.key === right.key &&
-    left.touchOffset?.x === right.touchOffset?.x &&
-    left.touchOffset?.y === right.touchOffset?.y &&
-    left.lock?.spelling === right.lock?.spelling &&
-    left.lock?.start === right.lock?.start
-  );
+function createVertex(
+  keyCount: number,
+  isSuspect: boolean,
+  isInsideSwap = false,
+): Vertex {
+  return { keyCount, isSuspect, isInsideSwap, edges: [], cursors: [] };
 }
 
 /** Every way to split the keys into syllables. It grows by a key at a time. */
 export class SyllableGraph {
-  readonly vertices: Vertex[] = [
-    { keyCount: 0, isInsideSwap: false, edges: [], cursors: [] },
-  ];
+  readonly vertices: Vertex[] = [createVertex(0, false)];
   /** By key count: the index of the vertex after that many keys. */
   readonly vertexIndexes: number[] = [0];
-  private readonly presses: KeyPress[] = [];
+  private readonly keys: string[] = [];
+  private readonly correctsKeySequence: boolean;
 
   constructor(
     private readonly trie: SpellingTrie,
     private readonly profile: SearchProfile,
     private readonly correctsTypos: boolean,
-  ) {}
-
-  /** Returns how many leading vertices are unchanged. */
-  setPresses(presses: readonly KeyPress[]): number {
-    const maxCount = Math.min(presses.length, this.presses.length);
-    let commonCount = 0;
-    while (
-      commonCount < maxCount &&
-      isSamePress(presses[commonCount], this.presses[commonCount])
-    ) {
-      commonCount++;
-    }
-    const unchangedCount = this.vertexIndexes[commonCount] + 1;
-    this.presses.length = commonCount;
-    this.vertexIndexes.length = commonCount + 1;
-    this.vertices.length = unchangedCount;
-    for (let index = commonCount; index < presses.length; index++) {
-      this.presses.push(presses[index]);
-      this.vertexIndexes.push(
-        this.vertices.push(this.createVertex(presses[index])) - 1,
-      );
-    }
-    return unchangedCount;
+  ) {
+    this.correctsKeySequence = correctsTypos && profile.correctsKeySequence;
   }
 
-  /** The readings of the spellings that are unfinished at `vertex`. */
-  listCompletionEdges({ cursors, keyCount }: Vertex): Edge[] {
-    const edges: Edge[] = [];
-    const { completionPenalty, completionPenaltyPerKey } = this.profile;
-    const penalty = Math.min(
-      completionPenalty,
-      completionPenaltyPerKey * keyCount,
-    );
-    for (const cursor of cursors) {
-      const { start, node } = cursor;
-      const hasCheaperEdge =
-        node.isAbbreviation &&
-        this.getPenalty('abbreviation', start) <= penalty;
-      if (
-        cursor.penalty === 0 &&
-        !hasCheaperEdge &&
-        node.getCompletions().length > 0
-      ) {
-        edges.push({
-          start,
-          syllables: node.getCompletions(),
-          penalty,
-          isExact: false,
-          keyCount,
-        });
-      }
-    }
-    return edges;
+  truncateKeys(keyCount: number): void {
+    this.keys.length = keyCount;
+    this.vertexIndexes.length = keyCount + 1;
+    this.vertices.length = this.vertexIndexes[keyCount] + 1;
   }
 
-  private createVertex(press: KeyPress): Vertex {
-    const keyCount = this.presses.length;
-    const vertex: Vertex = {
-      keyCount,
-      isInsideSwap: false,
-      edges: [],
-      cursors: [],
-    };
+  /** A key that `isSuspect` is also read as an abbreviation and as a typo. */
+  appendKey(press: KeyPress, isSuspect: boolean): void {
     const { key, lock } = press;
+    const keyCount = this.keys.push(key);
+    const vertex = createVertex(keyCount, isSuspect);
     if (key === SEPARATOR_KEY) {
-      const previous = this.vertices[this.vertexIndexes[keyCount - 1]];
-      vertex.edges = [...previous.edges, ...this.listCompletionEdges(previous)];
+      vertex.edges = [
+        ...this.getVertex(keyCount - 1).edges,
+        ...this.listCompletionEdges(keyCount - 1),
+      ];
     } else if (lock === null) {
       this.advanceCursors(vertex, press);
       this.addEdges(vertex, keyCount);
@@ -122,7 +77,66 @@ export class SyllableGraph {
         },
       ];
     }
-    return vertex;
+    this.vertexIndexes.push(this.vertices.push(vertex) - 1);
+  }
+
+  getVertex(keyCount: number): Vertex {
+    return this.vertices[this.vertexIndexes[keyCount]];
+  }
+
+  /** Whether the keys after the first `keyCount` spell a syllable exactly. */
+  startsExactSyllable(keyCount: number): boolean {
+    const start = this.vertexIndexes[keyCount];
+    const lastKeyCount = Math.min(
+      keyCount + MAX_SYLLABLE_KEY_COUNT,
+      this.keys.length,
+    );
+    for (let end = keyCount + 1; end <= lastKeyCount; end++) {
+      const { edges } = this.getVertex(end);
+      for (
+        let index = 0;
+        index < edges.length && edges[index].isExact;
+        index++
+      ) {
+        if (edges[index].start === start) {
+          return true;
+        }
+      }
+    }
+    return false;
+  }
+
+  /** The readings of the spellings that are unfinished after `keyCount` keys. */
+  listCompletionEdges(keyCount: number): Edge[] {
+    const { completionPenalty, completionPenaltyPerKey } = this.profile;
+    const maxPenalty = Math.min(
+      completionPenalty,
+      completionPenaltyPerKey * keyCount,
+    );
+    const { cursors, isSuspect } = this.getVertex(keyCount);
+    const edges: Edge[] = [];
+    for (const cursor of cursors) {
+      const { start, node } = cursor;
+      const abbreviationPenalty = node.isAbbreviation
+        ? this.getPenalty('abbreviation', start)
+        : Infinity;
+      const hasEqualEdge = isSuspect && abbreviationPenalty <= maxPenalty;
+      if (
+        cursor.penalty === 0 &&
+        !hasEqualEdge &&
+        node.getCompletions().length > 0
+      ) {
+        const penalty = Math.min(abbreviationPenalty, maxPenalty);
+        edges.push({
+          start,
+          syllables: node.getCompletions(),
+          penalty,
+          isExact: false,
+          keyCount,
+        });
+      }
+    }
+    return edges;
   }
 
   /** The cursors after `keyCount` keys, with the one that starts there. */
@@ -135,28 +149,43 @@ export class SyllableGraph {
       : cursors;
   }
 
-  private advanceCursors({ keyCount, cursors }: Vertex, press: KeyPress): void {
+  private advanceCursors(
+    { keyCount, isSuspect, cursors }: Vertex,
+    press: KeyPress,
+  ): void {
     const { key } = press;
-    const previousKey = this.presses[keyCount - 2]?.key ?? SEPARATOR_KEY;
-    const previousVertexIndex = this.vertexIndexes[keyCount - 1];
+    const previousKey = this.keys[keyCount - 2] ?? SEPARATOR_KEY;
+    const triesSubstitutions =
+      this.correctsTypos && (isSuspect || press.touchOffset !== null);
+    const triesKeySequence = this.correctsKeySequence && isSuspect;
     for (const cursor of this.listCursors(keyCount - 1)) {
       const { start, node, penalty } = cursor;
       const child = node.getChildren().get(key);
       if (child !== undefined) {
         cursors.push({ start, node: child, penalty });
       }
-      if (this.correctsTypos && penalty === 0) {
-        addSubstitutions(cursors, cursor, press);
-        if (this.profile.correctsKeySequence) {
-          addOmissions(cursors, cursor, key);
-          if (key === previousKey && start !== previousVertexIndex) {
-            addDoubling(cursors, cursor);
-          }
+      if (triesSubstitutions && penalty === 0) {
+        addSubstitutions(
+          cursors,
+          cursor,
+          press,
+          isSuspect
+            ? MAX_SUBSTITUTION_PENALTY
+            : MAX_UNSUSPECTED_SUBSTITUTION_PENALTY,
+        );
+      }
+      if (triesKeySequence && penalty === 0) {
+        addOmissions(cursors, cursor, key);
+        if (key === previousKey && start !== this.vertexIndexes[keyCount - 1]) {
+          cursors.push({ start, node, penalty: DOUBLED_KEY_PENALTY });
         }
       }
     }
-    const canSwap = previousKey !== key && previousKey !== SEPARATOR_KEY;
-    if (this.correctsTypos && this.profile.correctsKeySequence && canSwap) {
+    if (
+      triesKeySequence &&
+      previousKey !== key &&
+      previousKey !== SEPARATOR_KEY
+    ) {
       this.addSwaps(cursors, keyCount, key, previousKey);
     }
   }
@@ -168,12 +197,7 @@ export class SyllableGraph {
     firstKey: string,
     secondKey: string,
   ): void {
-    const middle: Vertex = {
-      keyCount,
-      isInsideSwap: true,
-      edges: [],
-      cursors: [],
-    };
+    const middle = createVertex(keyCount, false, true);
     for (const { start, node, penalty } of this.listCursors(keyCount - 2)) {
       const child =
         penalty === 0 ? node.getChildren().get(firstKey) : undefined;
@@ -201,36 +225,44 @@ export class SyllableGraph {
     }
   }
 
-  private addEdges({ cursors, edges }: Vertex, keyCount: number): void {
-    const omitsKeys = this.correctsTypos && this.profile.correctsKeySequence;
+  private addEdges(
+    { cursors, edges, isSuspect }: Vertex,
+    keyCount: number,
+  ): void {
     for (const cursor of cursors) {
       const { start, node } = cursor;
+      const isUncorrected = cursor.penalty === 0;
       for (const { kind, syllables } of node.groups) {
-        if (cursor.penalty === 0 || kind === 'normal') {
+        if (
+          kind === 'normal' ||
+          (isUncorrected && (isSuspect || kind !== 'abbreviation'))
+        ) {
           const penalty = cursor.penalty + this.getPenalty(kind, start);
-          const isExact = penalty === 0 || kind === 'fuzzy';
-          edges.push({ start, syllables, penalty, isExact, keyCount });
-        }
-      }
-      if (omitsKeys && cursor.penalty === 0 && !node.isAbbreviation) {
-        const syllables = node.getNextKeyCompletions();
-        if (syllables.length > 0) {
-          edges.push({
+          insertEdge(edges, {
             start,
             syllables,
-            penalty: OMITTED_KEY_PENALTY,
-            isExact: false,
+            penalty,
+            isExact: penalty === 0 || kind === 'fuzzy',
             keyCount,
           });
         }
       }
+      if (
+        this.correctsKeySequence &&
+        isSuspect &&
+        isUncorrected &&
+        !node.isAbbreviation
+      ) {
+        const syllables = node.getNextKeyCompletions();
+        insertEdge(edges, {
+          start,
+          syllables,
+          penalty: OMITTED_KEY_PENALTY,
+          isExact: false,
+          keyCount,
+        });
+      }
     }
-    edges.sort(
-      (left, right) =>
-        Number(right.isExact) - Number(left.isExact) ||
-        left.penalty - right.penalty ||
-        left.start - right.start,
-    );
   }
 
   private getPenalty(kind: SpellingKind, start: number): number {
@@ -246,5 +278,16 @@ export class SyllableGraph {
           ? REPEATED_ABBREVIATION_PENALTY
           : this.profile.abbreviationPenalty;
     }
+  }
+}
+
+/** Keeps `edges` sorted by penalty. */
+function insertEdge(edges: Edge[], edge: Edge): void {
+  if (edge.syllables.length > 0) {
+    let index = edges.length;
+    for (; index > 0 && edges[index - 1].penalty > edge.penalty; index--) {
+      edges[index] = edges[index - 1];
+    }
+    edges[index] = edge;
   }
 }

@@ -1,22 +1,23 @@
 import type { Cursor, KeyPress } from './graphTypes';
 import { getNeighbors, getSubstitutionPenalty } from './substitutions';
 
-const DOUBLED_KEY_PENALTY = 60;
-export const OMITTED_KEY_PENALTY = 90;
+export const DOUBLED_KEY_PENALTY = 60;
+export const OMITTED_KEY_PENALTY = 85;
 export const SWAPPED_KEYS_PENALTY = 70;
 
-/** Adds to `cursors` what `cursor` becomes when `press` was meant as a key next to it. */
+/** Adds to `cursors` what `cursor` becomes when `press` was meant as a key next to it, up to `maxPenalty`. */
 export function addSubstitutions(
   cursors: Cursor[],
   { start, node }: Cursor,
   press: KeyPress,
+  maxPenalty: number,
 ): void {
   const children = node.getChildren();
   for (const neighbor of getNeighbors(press.key)) {
     const child = children.get(neighbor.key);
     if (child !== undefined) {
       const penalty = getSubstitutionPenalty(neighbor, press.touchOffset);
-      if (penalty !== Infinity) {
+      if (penalty <= maxPenalty) {
         cursors.push({ start, node: child, penalty });
       }
     }
@@ -35,9 +36,4 @@ export function addOmissions(
       cursors.push({ start, node: child, penalty: OMITTED_KEY_PENALTY });
     }
   });
-}
-
-/** Adds to `cursors` what `cursor` becomes when the key that it ends with is typed again by mistake. */
-export function addDoubling(cursors: Cursor[], { start, node }: Cursor): void {
-  cursors.push({ start, node, penalty: DOUBLED_KEY_PENALTY });
 }

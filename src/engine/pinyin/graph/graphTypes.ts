@@ -21,7 +21,7 @@ export interface Edge {
   start: number;
   syllables: SyllableSet;
   penalty: number;
-  /** False for an abbreviation, a completion or a correction, which the search follows less far. */
+  /** False for an abbreviation, a completion or a correction. */
   isExact: boolean;
   /** The number of keys up to the syllable's end. */
   keyCount: number;
@@ -39,9 +39,11 @@ export interface Cursor {
 export interface Vertex {
   /** The number of keys that it depends on. */
   keyCount: number;
+  /** True when its key is also read as an abbreviation and as a typo. */
+  isSuspect: boolean;
   /** True when it lies between two swapped keys, and so between no two keys as they were typed. */
   isInsideSwap: boolean;
-  /** The edges that end here, the exact ones first. */
+  /** The edges that end here, by penalty. */
   edges: Edge[];
   /** The spellings that the next key can extend, apart from one that starts here. */
   cursors: Cursor[];

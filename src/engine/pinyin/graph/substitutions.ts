@@ -12,7 +12,6 @@ const UNKNOWN_POSITION_PENALTY = 70;
 const BORDER_PENALTY = 32;
 /** A Gaussian touch model: the penalty for each squared key pitch that the meant key is farther than the typed one. */
 const SQUARED_PITCH_PENALTY = 55;
-const MAX_PENALTY = 95;
 
 /** A key next to another one, and where its centre lies from the other's, in key pitches. */
 export interface Neighbor extends TouchOffset {
@@ -41,7 +40,7 @@ export function getNeighbors(key: string): readonly Neighbor[] {
   return NEIGHBORS.get(key) ?? [];
 }
 
-/** The penalty for reading a touch as `neighbor` of the key that it hit; `Infinity` when it is too far away. */
+/** The penalty for reading a touch as `neighbor` of the key that it hit. */
 export function getSubstitutionPenalty(
   neighbor: Neighbor,
   touch: TouchOffset | null,
@@ -53,8 +52,7 @@ export function getSubstitutionPenalty(
     (neighbor.x - touch.x) ** 2 +
     (neighbor.y - touch.y) ** 2 -
     (touch.x ** 2 + touch.y ** 2);
-  const penalty = Math.round(
+  return Math.round(
     BORDER_PENALTY + SQUARED_PITCH_PENALTY * Math.max(0, squaredPitches),
   );
-  return penalty > MAX_PENALTY ? Infinity : penalty;
 }

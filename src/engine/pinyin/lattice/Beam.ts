@@ -1,5 +1,4 @@
-import { NOT_FOUND } from '../../../lexicon/format';
-import type { Arc, Match, ModelWord, State } from './latticeTypes';
+import type { Arc } from './latticeTypes';
 
 /** The cheapest arcs into one vertex. */
 export class Beam {
@@ -7,42 +6,38 @@ export class Beam {
   readonly arcs: Arc[] = [];
   /** An arc must cost less than this to enter. */
   maxCost: number;
+  private bestCost: number;
+  private arcCount = 0;
 
-  /** `bestCost` is that of the best known rival of the arcs, or `Infinity`. */
+  /** `rivalCost` is that of a known path to the same key, or `Infinity`. */
   constructor(
     private readonly capacity: number,
-    private margin: number,
-    public bestCost: number,
+    private readonly margin: number,
+    rivalCost: number,
   ) {
-    this.maxCost = bestCost + margin;
+    this.bestCost = rivalCost;
+    this.maxCost = rivalCost + margin;
   }
 
-  /** Narrows the margin for the arcs that follow. */
-  setMargin(margin: number): void {
-    this.margin = margin;
-    this.maxCost = Math.min(this.maxCost, this.bestCost + margin);
-  }
-
-  /** The caller has checked that `cost` is below `maxCost`. */
-  addArc(
-    cost: number,
-    previous: State,
-    match: Match,
-    entry: number = NOT_FOUND,
-    word: ModelWord | null = null,
-  ): void {
+  /** The caller has checked that the cost of `arc` is below `maxCost`. */
+  addArc(arc: Arc): void {
     const { arcs, capacity } = this;
+    const { cost } = arc;
+    let index = this.arcCount < capacity ? this.arcCount++ : capacity - 1;
+    for (; index > 0; index--) {
+      const other = arcs[index - 1];
+      if (other.cost <= cost) {
+        break;
+      }
+      arcs[index] = other;
+    }
+    arcs[index] = arc;
     if (cost < this.bestCost) {
       this.bestCost = cost;
-      this.setMargin(this.margin);
     }
-    let index = arcs.length < capacity ? arcs.length : capacity - 1;
-    for (; index > 0 && arcs[index - 1].cost > cost; index--) {
-      arcs[index] = arcs[index - 1];
-    }
-    arcs[index] = { cost, previous, match, entry, word };
-    if (arcs.length === capacity && arcs[capacity - 1].cost < this.maxCost) {
-      this.maxCost = arcs[capacity - 1].cost;
-    }
+    const marginCost = this.bestCost + this.margin;
+    const lastCost =
+      this.arcCount === capacity ? arcs[capacity - 1].cost : Infinity;
+    this.maxCost = lastCost < marginCost ? lastCost : marginCost;
   }
 }

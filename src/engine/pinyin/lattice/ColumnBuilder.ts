@@ -1,10 +1,6 @@
 import { findLowerBound } from '../../../lexicon/findLowerBound';
 import { ROOT_NODE } from '../../../lexicon/format';
-import type { Lexicon } from '../../../lexicon/Lexicon';
 import type { Edge } from '../graph/graphTypes';
-import type { LanguageModel } from '../LanguageModel';
-import type { LearnedWords } from '../learning/LearnedWords';
-import type { SearchProfile } from '../searchProfiles';
 import { Beam } from './Beam';
 import {
   UNPRUNED,
@@ -12,39 +8,45 @@ import {
   type Arc,
   type Column,
   type Match,
+  type SearchResources,
   type State,
 } from './latticeTypes';
 import { matchLearnedWords } from './matchLearnedWords';
-import {
-  MIN_WORD_COST,
-  estimateMinWordCost,
-  type WordScorer,
-} from './WordScorer';
-
-/** Added to the beam's limit for an unfinished word, which will cover more keys than the arcs do. */
-const PREFIX_MARGIN = 0;
-
-/** What every step of the search reads. */
-export interface SearchResources {
-  lexicon: Lexicon;
-  model: LanguageModel;
-  scorer: WordScorer;
-  learnedWords: LearnedWords;
-  profile: SearchProfile;
-}
+import { mergeArcs } from './mergeArcs';
+import { MIN_WORD_COST, estimateMinWordCost } from './WordScorer';
 
 export function createRootMatch(states: readonly State[]): Match {
+  const minCost = isInitialState(states[0])
+    ? UNPRUNED
+    : states[0].cost + MIN_WORD_COST;
   return {
     node: ROOT_NODE,
     nodeEnd: ROOT_NODE + 1,
     states,
     penalty: 0,
+    minCost,
     previous: null,
     edge: null,
-    minCost: isInitialState(states[0])
-      ? UNPRUNED
-      : states[0].cost + MIN_WORD_COST,
   };
+}
+
+/** Returns the best `maxCount` of the prefixes that cost less than `maxCost`, and those that are never pruned. */
+function prunePrefixes(
+  prefixes: Match[],
+  maxCost: number,
+  maxCount: number,
+): Match[] {
+  if (prefixes.length <= maxCount) {
+    return prefixes;
+  }
+  const rivals = prefixes.filter(
+    ({ minCost }) => minCost !== UNPRUNED && minCost < maxCost,
+  );
+  if (rivals.length > maxCount) {
+    rivals.sort((left, right) => left.minCost - right.minCost).length =
+      maxCount;
+  }
+  return rivals.concat(prefixes.filter(({ minCost }) => minCost === UNPRUNED));
 }
 
 /** Extends the matches of earlier columns by the edges into one vertex. */
@@ -55,33 +57,40 @@ export class ColumnBuilder {
   private readonly leadingMatches: Match[] = [];
   private readonly leadingArcs: Arc[] = [];
 
-  /** `isLast` saves the work for further syllables. `rivalCost` is that of a known path to the same key. */
+  /** `isLast` says that no syllable will follow. `rivalCost` is that of a known path to the same key. */
   constructor(
     private readonly resources: SearchResources,
     private readonly isLast: boolean,
     rivalCost: number,
   ) {
-    const { arcCount, exactMargin } = resources.profile;
-    this.beam = new Beam(arcCount, exactMargin, rivalCost);
+    const { profile } = resources;
+    this.beam = isLast
+      ? new Beam(
+          profile.completionArcCount,
+          profile.completionMargin,
+          rivalCost,
+        )
+      : new Beam(profile.arcCount, profile.arcMargin, rivalCost);
   }
 
-  /** Exact edges must come first. */
+  /** The likelier edges should come first, so that the beam's limit prunes the others. */
   addEdge(edge: Edge, { prefixes, learnedPrefixes }: Column): void {
-    const { beam, resources } = this;
-    if (!edge.isExact) {
-      beam.setMargin(resources.profile.inexactMargin);
-    }
+    const { beam } = this;
     for (let index = 0, count = prefixes.length; index < count; index++) {
       const prefix = prefixes[index];
-      if (prefix.minCost + edge.penalty >= beam.maxCost) {
-        break;
+      if (prefix.minCost + edge.penalty < beam.maxCost) {
+        this.extendPrefix(prefix, edge);
       }
-      this.extendPrefix(prefix, edge);
     }
-    for (const prefix of learnedPrefixes) {
+    for (
+      let index = 0, count = learnedPrefixes.length;
+      index < count;
+      index++
+    ) {
+      const { learnedWords } = this.resources;
       matchLearnedWords(
-        resources.learnedWords,
-        prefix,
+        learnedWords,
+        learnedPrefixes[index],
         edge,
         beam,
         this.learnedPrefixes,
@@ -91,27 +100,22 @@ export class ColumnBuilder {
   }
 
   finishColumn(): Column {
-    const { beam, leadingMatches, leadingArcs } = this;
-    const { profile, learnedWords } = this.resources;
-    const states = this.mergeArcs();
-    const maxCost = beam.maxCost + PREFIX_MARGIN;
-    const prefixes = this.prefixes.filter(prefix => prefix.minCost < maxCost);
-    const learnedPrefixes = this.learnedPrefixes.filter(
-      prefix => prefix.minCost < maxCost,
+    const { beam, resources, leadingMatches, leadingArcs } = this;
+    const { prefixCount } = resources.profile;
+    const states = mergeArcs(beam, resources);
+    let prefixes = prunePrefixes(this.prefixes, beam.maxCost, prefixCount);
+    let learnedPrefixes = prunePrefixes(
+      this.learnedPrefixes,
+      beam.maxCost,
+      prefixCount,
     );
     if (states.length > 0 && !this.isLast) {
       const root = createRootMatch(states);
-      prefixes.push(root);
-      if (!learnedWords.isEmpty()) {
-        learnedPrefixes.push(root);
+      prefixes = [...prefixes, root];
+      if (!resources.learnedWords.isEmpty()) {
+        learnedPrefixes = [...learnedPrefixes, root];
       }
     }
-    prefixes.sort((left, right) => left.minCost - right.minCost || 0);
-    let prefixCount = profile.prefixCount;
-    while (prefixes[prefixCount - profile.prefixCount]?.minCost === UNPRUNED) {
-      prefixCount++;
-    }
-    prefixes.length = Math.min(prefixes.length, prefixCount);
     return {
       states,
       prefixes,
@@ -157,17 +161,25 @@ export class ColumnBuilder {
     const { states } = previous;
     const penalty = previous.penalty + edge.penalty;
     const pathCost = states[0].cost + penalty;
+    const isLeading = isInitialState(states[0]);
+    const isSingleNode = nodeEnd - firstNode === 1;
+    const minCost =
+      pathCost +
+      estimateMinWordCost(isSingleNode ? nodeBestCosts[firstNode] : 0);
+    if (minCost >= beam.maxCost && !isLeading) {
+      return;
+    }
     const match = {
       node: firstNode,
       nodeEnd,
       states,
       penalty,
+      minCost,
       previous,
       edge,
-      minCost: pathCost,
     };
     scorer.scoreWords(match, beam);
-    if (isInitialState(states[0])) {
+    if (isLeading) {
       this.leadingMatches.push(match);
     }
     if (this.isLast) {
@@ -176,55 +188,25 @@ export class ColumnBuilder {
     const isUnpruned = previous.minCost === UNPRUNED && edge.isExact;
     for (let node = firstNode; node < nodeEnd; node++) {
       if (nodeChildStarts[node] < nodeChildStarts[node + 1]) {
-        const minCost = isUnpruned
+        const prefixCost = isUnpruned
           ? UNPRUNED
           : pathCost + estimateMinWordCost(nodeBestCosts[node]);
-        if (minCost < beam.maxCost + PREFIX_MARGIN) {
-          this.prefixes.push({
-            node,
-            nodeEnd: node + 1,
-            states,
-            penalty,
-            previous,
-            edge,
-            minCost,
-          });
+        if (prefixCost < beam.maxCost) {
+          this.prefixes.push(
+            isSingleNode && !isUnpruned
+              ? match
+              : {
+                  node,
+                  nodeEnd: node + 1,
+                  states,
+                  penalty,
+                  minCost: prefixCost,
+                  previous,
+                  edge,
+                },
+          );
         }
       }
     }
-  }
-
-  /** Groups the beam's arcs by the history that they lead to. */
-  private mergeArcs(): State[] {
-    const { lexicon, model, profile } = this.resources;
-    const { entryWordIds } = lexicon.sections;
-    const { arcs, bestCost } = this.beam;
-    const states: State[] = [];
-    for (const arc of arcs) {
-      if (arc.cost >= bestCost + profile.exactMargin) {
-        break;
-      }
-      if (arc.word === null && isInitialState(arc.previous)) {
-        this.leadingArcs.push(arc);
-      }
-      const wordId =
-        arc.word === null ? entryWordIds[arc.entry] : arc.word.wordId;
-      const contextIndex = model.findContextIndex(arc.previous.wordId, wordId);
-      let index = 0;
-      const count = states.length;
-      while (
-        index < count &&
-        (states[index].wordId !== wordId ||
-          states[index].contextIndex !== contextIndex)
-      ) {
-        index++;
-      }
-      if (index < count) {
-        states[index].arcs.push(arc);
-      } else if (count < profile.stateCount) {
-        states.push({ wordId, contextIndex, cost: arc.cost, arcs: [arc] });
-      }
-    }
-    return states;
   }
 }

@@ -46,11 +46,18 @@ export class EntryScorer implements WordScorer {
       if (pathCost + minWordCost >= beam.maxCost) {
         return;
       }
-      const cost =
-        pathCost +
-        Math.max(0, entryCost + this.model.getContextCost(state, wordId));
+      const contextCost = this.model.getContextCost(state, wordId);
+      const cost = pathCost + Math.max(0, entryCost + contextCost);
       if (cost < beam.maxCost) {
-        beam.addArc(cost, state, match, entry, null);
+        const isBackoff = contextCost === this.model.getBackoffCost(state);
+        beam.addArc({
+          cost,
+          previous: state,
+          wordId,
+          isBackoff,
+          match,
+          word: entry,
+        });
       }
     }
   }

@@ -2,32 +2,56 @@ import { SEPARATOR_KEY } from '../../InputEngine';
 import type { Edge, KeyPress } from '../graph/graphTypes';
 import type { SpellingTrie } from '../graph/SpellingTrie';
 import { SyllableGraph } from '../graph/SyllableGraph';
+import { ColumnBuilder, createRootMatch } from './ColumnBuilder';
 import {
-  ColumnBuilder,
-  createRootMatch,
+  EMPTY_COLUMN,
+  getBestCost,
+  type Column,
   type SearchResources,
-} from './ColumnBuilder';
-import type { Column, State } from './latticeTypes';
+  type State,
+} from './latticeTypes';
 
-/** For each key of an input that is read as the initials of one word. */
-const INITIAL_PENALTY = 5;
-const MAX_INITIAL_COUNT = 8;
+/** The keys are suspect when the last `SUSPECT_KEY_COUNT` of them have added more than the profile allows. */
+const SUSPECT_KEY_COUNT = 5;
+/** The keys that are then read again. */
+const REREAD_KEY_COUNT = 8;
 
-function getBestCost(column: Column): number {
-  return column.states.length > 0 ? column.states[0].cost : Infinity;
+interface KeyRecord {
+  press: KeyPress;
+  /** The index of the key that had this one read again, inexactly too; -1 while it has only been read exactly. */
+  suspectedBy: number;
+  /** The cost of the best reading so far, with no penalty for an unfinished syllable. */
+  cost: number;
+  /** The words that end in an unfinished syllable here. */
+  completions: Column;
 }
 
-/** The best word sequences to each vertex of the syllable graph. Columns are reused while their keys stay the same. */
+function isSamePress(left: KeyPress, right: KeyPress): boolean {
+  return (
+    left.key === right.key &&
+    (left.touchOffset === right.touchOffset ||
+      (left.touchOffset?.x === right.touchOffset?.x &&
+        left.touchOffset?.y === right.touchOffset?.y)) &&
+    (left.lock === right.lock ||
+      (left.lock?.spelling === right.lock?.spelling &&
+        left.lock?.start === right.lock?.start))
+  );
+}
+
+/**
+ * The best word sequences to each vertex of the syllable graph, built a key at a time and reused while the keys stay
+ * the same. Abbreviations and corrections multiply the work, so they are tried only where the exact reading is poor.
+ */
 export class Lattice {
   readonly graph: SyllableGraph;
   /** One for each vertex of `graph`. */
   private columns: Column[] = [];
-  private presses: readonly KeyPress[] = [];
+  private readonly records: KeyRecord[] = [];
   private context: string | null = null;
 
   constructor(
     private readonly resources: SearchResources,
-    private readonly trie: SpellingTrie,
+    trie: SpellingTrie,
     correctsTypos: boolean,
   ) {
     this.graph = new SyllableGraph(trie, resources.profile, correctsTypos);
@@ -39,13 +63,109 @@ export class Lattice {
   }
 
   setInput(presses: readonly KeyPress[], context: string): void {
+    const { records } = this;
     if (context !== this.context) {
       this.context = context;
       this.columns = [this.createInitialColumn(context)];
+      records.length = 0;
     }
+    records.length = this.countReusableKeys(presses);
+    this.truncateColumns(records.length);
+    for (let index = records.length; index < presses.length; index++) {
+      this.appendKey(presses[index]);
+    }
+  }
+
+  getColumn(keyCount: number): Column {
+    return this.columns[this.graph.vertexIndexes[keyCount]];
+  }
+
+  getCompletionColumn(keyCount: number): Column {
+    return this.records[keyCount - 1].completions;
+  }
+
+  /** A key that a removed key had read again is not reusable: the result must not depend on what was typed earlier. */
+  private countReusableKeys(presses: readonly KeyPress[]): number {
+    const { records } = this;
+    const maxCount = Math.min(presses.length, records.length);
+    let count = 0;
+    while (
+      count < maxCount &&
+      isSamePress(presses[count], records[count].press)
+    ) {
+      count++;
+    }
+    for (let index = count - 1; index >= 0 && count < records.length; index--) {
+      if (records[index].suspectedBy >= count) {
+        count = index;
+      }
+    }
+    return count;
+  }
+
+  private appendKey(press: KeyPress): void {
+    const { records } = this;
+    const index = records.length;
+    const record = {
+      press,
+      suspectedBy: -1,
+      cost: records[index - 1]?.cost ?? 0,
+      completions: EMPTY_COLUMN,
+    };
+    records.push(record);
+    this.addColumns(record);
+    if (press.lock !== null || press.key === SEPARATOR_KEY) {
+      return;
+    }
+    this.completeSyllables(record);
+    const earlierCost =
+      index < SUSPECT_KEY_COUNT ? 0 : records[index - SUSPECT_KEY_COUNT].cost;
+    if (
+      record.cost === Infinity ||
+      record.cost - earlierCost > this.resources.profile.suspectCost
+    ) {
+      this.rereadKeys(index);
+      this.completeSyllables(record);
+    }
+  }
+
+  private rereadKeys(lastIndex: number): void {
+    const { records } = this;
+    let index = Math.max(0, lastIndex + 1 - REREAD_KEY_COUNT);
+    while (records[index].suspectedBy >= 0) {
+      index++;
+    }
+    this.truncateColumns(index);
+    for (; index <= lastIndex; index++) {
+      records[index].suspectedBy = lastIndex;
+      this.addColumns(records[index]);
+    }
+  }
+
+  private completeSyllables(record: KeyRecord): void {
+    const keyCount = this.records.length;
+    const bestCost = getBestCost(this.getColumn(keyCount));
+    record.completions = this.buildColumn(
+      this.graph.listCompletionEdges(keyCount),
+      true,
+      bestCost,
+    );
+    const [state] = record.completions.states;
+    const completionCost =
+      state === undefined
+        ? Infinity
+        : state.cost - (state.arcs[0].match.edge?.penalty ?? 0);
+    record.cost = Math.min(bestCost, completionCost);
+  }
+
+  private truncateColumns(keyCount: number): void {
+    this.graph.truncateKeys(keyCount);
+    this.columns.length = this.graph.vertices.length;
+  }
+
+  private addColumns({ press, suspectedBy }: KeyRecord): void {
     const { columns, graph } = this;
-    this.presses = presses;
-    columns.length = Math.min(columns.length, graph.setPresses(presses));
+    graph.appendKey(press, suspectedBy >= 0);
     for (let index = columns.length; index < graph.vertices.length; index++) {
       const { edges, isInsideSwap, keyCount } = graph.vertices[index];
       const rivalCost = isInsideSwap
@@ -55,88 +175,33 @@ export class Lattice {
     }
   }
 
-  getColumn(keyCount: number): Column {
-    return this.columns[this.graph.vertexIndexes[keyCount]];
-  }
-
-  /** The columns that end after `keyCount` keys: with whole syllables, and with an unfinished one. */
-  listEndColumns(keyCount: number): Column[] {
-    const { graph } = this;
-    const column = this.getColumn(keyCount);
-    const edges = graph.listCompletionEdges(
-      graph.vertices[graph.vertexIndexes[keyCount]],
-    );
-    return edges.length === 0
-      ? [column]
-      : [column, this.buildColumn(edges, true, getBestCost(column))];
-  }
-
-  /** Returns the column of the words whose initials are the keys, or null when the keys are not initials. */
-  buildInitialsColumn(): Column | null {
-    const edges = this.listInitialEdges();
-    if (edges.length < 2 || edges.length > MAX_INITIAL_COUNT) {
-      return null;
-    }
-    return edges.reduce((column, edge, index) => {
-      const isLast = index === edges.length - 1;
-      // No arc beats such a rival, so only the matches of one word go on to the last key.
-      const builder = new ColumnBuilder(
-        this.resources,
-        isLast,
-        isLast ? Infinity : -Number.MAX_VALUE,
-      );
-      builder.addEdge(edge, column);
-      return builder.finishColumn();
-    }, this.columns[0]);
-  }
-
-  private listInitialEdges(): Edge[] {
-    const edges: Edge[] = [];
-    const children = this.trie.getRoot().getChildren();
-    for (let index = 0; index < this.presses.length; index++) {
-      const { key } = this.presses[index];
-      const group = children
-        .get(key)
-        ?.groups.find(({ kind }) => kind === 'abbreviation');
-      if (group !== undefined) {
-        const { syllables } = group;
-        edges.push({
-          start: 0,
-          syllables,
-          penalty: INITIAL_PENALTY,
-          isExact: true,
-          keyCount: index + 1,
-        });
-      } else if (key !== SEPARATOR_KEY) {
-        return [];
-      }
-    }
-    return edges;
-  }
-
-  private createInitialColumn(context: string): Column {
-    const { wordId, contextIndex } = this.resources.model.findHistory(context);
-    const states: State[] = [{ wordId, contextIndex, cost: 0, arcs: [] }];
-    const prefixes = [createRootMatch(states)];
-    return {
-      states,
-      prefixes,
-      learnedPrefixes: prefixes,
-      leadingMatches: [],
-      leadingArcs: [],
-      leadingWords: null,
-    };
-  }
-
   private buildColumn(
     edges: readonly Edge[],
     isLast: boolean,
     rivalCost: number,
   ): Column {
+    if (edges.length === 0) {
+      return EMPTY_COLUMN;
+    }
     const builder = new ColumnBuilder(this.resources, isLast, rivalCost);
     for (const edge of edges) {
       builder.addEdge(edge, this.columns[edge.start]);
     }
     return builder.finishColumn();
+  }
+
+  private createInitialColumn(context: string): Column {
+    const { model, learnedWords } = this.resources;
+    const { wordId, contextIndex } = model.findHistory(context);
+    const states: State[] = [
+      { wordId, contextIndex, cost: 0, arcs: [], paths: null },
+    ];
+    const prefixes = [createRootMatch(states)];
+    return {
+      ...EMPTY_COLUMN,
+      states,
+      prefixes,
+      learnedPrefixes: learnedWords.isEmpty() ? [] : prefixes,
+    };
   }
 }

@@ -89,7 +89,7 @@ export class RangeScorer implements WordScorer {
     listEnd: number,
     endElement: number,
   ): number {
-    const { bigrams, trigrams, trigramStarts, wordEntries } =
+    const { bigrams, trigrams, trigramStarts, wordEntries, entryWordIds } =
       this.model.sections;
     const pathCost = state.cost + match.penalty - WORD_BONUS;
     const bigramPathCost = pathCost + this.model.getContextBackoffCost(state);
@@ -123,7 +123,15 @@ export class RangeScorer implements WordScorer {
             : NOT_FOUND;
       }
       if (cost < beam.maxCost) {
-        beam.addArc(cost, state, match, wordEntries[wordId], null);
+        const word = wordEntries[wordId];
+        beam.addArc({
+          cost,
+          previous: state,
+          wordId: entryWordIds[word],
+          isBackoff: false,
+          match,
+          word,
+        });
       }
     }
     return bigram;
@@ -138,7 +146,7 @@ export class RangeScorer implements WordScorer {
     bigramStart: number,
     bigramEnd: number,
   ): void {
-    const { nodeWordStarts, wordCosts, wordEntries, bigrams } =
+    const { nodeWordStarts, wordCosts, wordEntries, entryWordIds, bigrams } =
       this.model.sections;
     for (let node = match.node; node < match.nodeEnd; node++) {
       const endWordId = nodeWordStarts[node + 1];
@@ -151,7 +159,15 @@ export class RangeScorer implements WordScorer {
           bigramStart === bigramEnd ||
           findElement(bigrams, bigramStart, bigramEnd, wordId) === NOT_FOUND
         ) {
-          beam.addArc(cost, state, match, wordEntries[wordId], null);
+          const word = wordEntries[wordId];
+          beam.addArc({
+            cost,
+            previous: state,
+            wordId: entryWordIds[word],
+            isBackoff: true,
+            match,
+            word,
+          });
         }
       }
     }

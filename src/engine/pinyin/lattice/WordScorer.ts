@@ -2,7 +2,7 @@ import type { Beam } from './Beam';
 import type { Match } from './latticeTypes';
 
 /** Subtracted from each word's cost: the model underrates short words against rare long ones. */
-export const WORD_BONUS = 5;
+export const WORD_BONUS = 2;
 
 /** Bounds for skipping work: a word is assumed to cost at least this, and at most this less than its unigram. */
 export const MIN_WORD_COST = 10;

@@ -41,9 +41,9 @@ export function matchLearnedWords(
         nodeEnd: node + 1,
         states,
         penalty,
+        minCost,
         previous: prefix,
         edge,
-        minCost,
       };
       if (learnedWords.hasChildren(node)) {
         prefixes.push(match);
@@ -60,11 +60,19 @@ export function matchLearnedWords(
             break;
           }
           const cost = pathCost + learnedWords.getCost(previous, word);
+          const arc = {
+            cost,
+            previous,
+            wordId: word.wordId,
+            isBackoff: false,
+            match,
+            word,
+          };
           if (cost < beam.maxCost) {
-            beam.addArc(cost, previous, match, NOT_FOUND, word);
+            beam.addArc(arc);
           }
           if (isLeading) {
-            leadingArcs.push({ cost, previous, match, entry: NOT_FOUND, word });
+            leadingArcs.push(arc);
           }
         }
       }

@@ -11,7 +11,7 @@ import type { LearnedWord } from '../../../storage/models';
 import type { LearningRepository } from '../../../storage/repositories';
 import type { Word } from '../../InputEngine';
 import type { History, LanguageModel } from '../LanguageModel';
-import type { ModelWord } from '../lattice/latticeTypes';
+
 import { RecentAssociations } from './RecentAssociations';
 
 /** The rows that are read at the start. An older word is found only when its code is the whole input. */
@@ -25,7 +25,9 @@ const COUNT_PRIOR = 1000;
 /** An explicit selection counts as this many more uses. */
 const SELECTION_COUNT = 3;
 
-export interface RecentWord extends ModelWord {
+export interface RecentWord extends Word {
+  /** The id of the text in the language model, once `entryCost` is known. */
+  wordId: number;
   count: number;
   /** 0 when the user never preferred it to the first candidate; otherwise greater for a later selection. */
   selectionOrder: number;
@@ -127,8 +129,14 @@ export class LearnedWords {
     this.associations.addAssociation(previous, next, 1);
   }
 
+  /** Also forgets the parts that were used only to build `text`, which would otherwise build it again. */
   forgetText(text: string): void {
-    this.repository.forgetWord(text);
+    const parts = this.nodes
+      .flatMap(node => node.words)
+      .filter(word => word.count === 1 && text.includes(word.text));
+    new Set([text, ...parts.map(word => word.text)]).forEach(each =>
+      this.repository.forgetWord(each),
+    );
     this.associations = new RecentAssociations(this.repository, this.model);
     this.loadWords();
   }
@@ -152,7 +160,7 @@ export class LearnedWords {
       .map(syllable => this.lexicon.findSyllableId(syllable));
   }
 
-  findWord({ text, code }: Word): RecentWord | undefined {
+  private findWord({ text, code }: Word): RecentWord | undefined {
     const node = this.listSyllableIds(code).reduce(
       (parent, id) => this.findChild(parent, id),
       ROOT_NODE,

@@ -9,6 +9,8 @@ const MAX_ASSOCIATION_COUNT = 3000;
 /** A word's probability grows by `WEIGHT` × its count after a word ÷ (all counts after that word + `PRIOR`). */
 const WEIGHT = 0.15;
 const PRIOR = 5;
+/** Taken off each count: a pair that was typed once, perhaps by mistake, says little. */
+const DISCOUNT = 1;
 
 interface Followers {
   counts: Map<string, number>;
@@ -40,7 +42,7 @@ export class RecentAssociations {
     const followers = this.lastFollowers;
     return followers === undefined
       ? 0
-      : (WEIGHT * (followers.counts.get(text) ?? 0)) /
+      : (WEIGHT * Math.max(0, (followers.counts.get(text) ?? 0) - DISCOUNT)) /
           (followers.totalCount + PRIOR);
   }
 
