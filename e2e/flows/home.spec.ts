@@ -1,4 +1,9 @@
-import { openTab, pressButtons } from '../support/companion';
+import {
+  breakClock,
+  damageDatabase,
+  openTab,
+  pressButtons,
+} from '../support/companion';
 import { expect, test } from '../support/phone';
 
 test('the set-up status follows the system settings', async ({
@@ -134,12 +139,7 @@ test('a setting that cannot be saved says so and keeps its value', async ({
 test('a damaged database offers to start over', async ({ phone, page }) => {
   await phone.open({ app: 'host' });
   await phone.hideKeyboard();
-  await page.evaluate(() =>
-    window.preview.fileSystem.writeFile(
-      '/group/shared.sqlite',
-      new Uint8Array(4096).fill(7),
-    ),
-  );
+  await damageDatabase(page);
   await phone.setControls({ app: 'companion' });
   await expect(page.getByText('Can’t open your data')).toBeVisible();
 
@@ -150,4 +150,40 @@ test('a damaged database offers to start over', async ({ phone, page }) => {
     .click();
 
   await expect(page.getByText('Keyboard added')).toBeVisible();
+});
+
+test('a failing screen leaves the other tabs working', async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ app: 'companion' });
+  await breakClock(page);
+
+  await openTab(page, 'Stats');
+  await expect(
+    page.getByRole('heading', { name: 'This screen didn’t load' }),
+  ).toBeVisible();
+  await openTab(page, 'Tools');
+  await pressButtons(page, 'Timed insertion');
+
+  await expect(
+    page.getByRole('switch', { name: 'Timed insertion' }),
+  ).toBeVisible();
+});
+
+test('the try-it field stays above the keyboard on a small phone', async ({
+  phone,
+  page,
+}) => {
+  await phone.open({
+    app: 'companion',
+    width: 320,
+    height: 568,
+    hasFullAccess: false,
+  });
+
+  await page.getByLabel('Try typing here').click();
+
+  await expect(phone.keyboard).toBeVisible();
+  await expect(page.getByLabel('Try typing here')).toBeInViewport({ ratio: 1 });
 });

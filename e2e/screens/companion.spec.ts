@@ -13,9 +13,17 @@ import { setupStrings } from '../../src/localization/setupStrings';
 import { toolsStrings } from '../../src/localization/toolsStrings';
 import { typingGuideStrings } from '../../src/localization/typingGuideStrings';
 import type { Language } from '../../src/services/Environment';
-import { openTab, pressButtons, waitForTransition } from '../support/companion';
+import {
+  breakClock,
+  damageDatabase,
+  openTab,
+  pressButtons,
+  waitForTransition,
+} from '../support/companion';
 import { test, type OpenOptions, type Phone } from '../support/phone';
 import { SCREEN_VARIANTS } from '../support/screenVariants';
+
+const LONG_SCHEME_NAME = 'Family names 家族姓名与常用地址';
 
 interface Tour {
   phone: Phone;
@@ -92,12 +100,39 @@ async function captureSchemes({
   await save('unsaved-changes');
 }
 
+async function captureImportedScheme({ page, language, open, save }: Tour) {
+  const schemes = schemesStrings[language];
+  await open();
+  await openTab(page, navigationStrings[language].tabs.Schemes);
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButtons(page, schemes.import);
+  await (
+    await fileChooser
+  ).setFiles({
+    name: `${LONG_SCHEME_NAME}.txt`,
+    mimeType: 'text/plain',
+    buffer: Buffer.from('ab\t推\ncd\t敲\n'),
+  });
+  await page.getByRole('switch', { name: LONG_SCHEME_NAME }).waitFor();
+  await pressButtons(page, LONG_SCHEME_NAME);
+  await save('scheme-imported');
+  await pressButtons(page, schemes.deleteScheme);
+  await save('scheme-delete');
+}
+
 async function captureTools({ page, language, open, save, visit }: Tour) {
   const tools = toolsStrings[language];
   await open();
   await openTab(page, navigationStrings[language].tabs.Tools);
   await save('tools');
-  await visit(appearanceStrings[language].title, 'appearance');
+  await pressButtons(page, appearanceStrings[language].title);
+  await save('appearance');
+  await page
+    .getByRole('radio', { name: appearanceStrings[language].themes.jade })
+    .click();
+  await page.getByRole('radio').last().click();
+  await save('appearance-pets');
+  await pressButtons(page, commonStrings[language].back);
   await visit(tools.shortcutBar, 'shortcut-bar');
   await visit(tools.timedInsertion, 'timed-insertion');
   await pressButtons(
@@ -111,15 +146,14 @@ async function captureTools({ page, language, open, save, visit }: Tour) {
   await save('save-failed');
 }
 
-async function captureStorageError({ phone, page, open, save }: Tour) {
+async function captureErrors({ phone, page, language, open, save }: Tour) {
+  await open();
+  await breakClock(page);
+  await openTab(page, navigationStrings[language].tabs.Stats);
+  await save('screen-error');
   await open({ app: 'host' });
   await phone.hideKeyboard();
-  await page.evaluate(() =>
-    window.preview.fileSystem.writeFile(
-      '/group/shared.sqlite',
-      new Uint8Array(4096).fill(7),
-    ),
-  );
+  await damageDatabase(page);
   await phone.setControls({ app: 'companion' });
   await save('storage-error');
 }
@@ -130,8 +164,9 @@ for (const variant of SCREEN_VARIANTS) {
   for (const capture of [
     captureHome,
     captureSchemes,
+    captureImportedScheme,
     captureTools,
-    captureStorageError,
+    captureErrors,
   ]) {
     test(`${capture.name} ${suffix}`, async ({ phone, page }) => {
       const save = async (name: string) => {

@@ -30,3 +30,25 @@ export async function pressButtons(page: Page, ...titles: string[]) {
     await waitForTransition(page);
   }
 }
+
+/** Makes every screen that reads today's date throw while it renders. */
+export function breakClock(page: Page) {
+  return page.evaluate(() => {
+    const { appServices } = window.preview;
+    appServices.scheduler = {
+      ...appServices.scheduler,
+      getTime() {
+        throw new Error('breakClock: getTime is unavailable');
+      },
+    };
+  });
+}
+
+export function damageDatabase(page: Page) {
+  return page.evaluate(() =>
+    window.preview.fileSystem.writeFile(
+      '/group/shared.sqlite',
+      new Uint8Array(4096).fill(7),
+    ),
+  );
+}

@@ -1,9 +1,10 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import { RADIUS, SPACING } from '../styles/metrics';
 import { Icon, type IconName } from './Icon';
+import { FocusedInputContext } from './ScreenScrollView';
 
 interface InputBoxProps extends TextInputProps {
   icon?: IconName;
@@ -29,13 +30,23 @@ export function InputBox({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const sheet = useBottomSheetInternal(true);
-  // A sheet moves above the system keyboard only while it knows that the focused input is its own.
-  const setSheetTarget = (target: number | undefined) =>
+  const focusedInputRef = useContext(FocusedInputContext);
+  const boxRef = useRef<View>(null);
+
+  // The enclosing screen or sheet keeps the focused input above the system keyboard.
+  const reportFocus = (target: number | undefined) => {
+    setIsFocused(target !== undefined);
     sheet?.animatedKeyboardState.set(state => ({ ...state, target }));
+    if (focusedInputRef) {
+      focusedInputRef.current = target === undefined ? null : boxRef.current;
+    }
+  };
+
   const backgroundColor = isOnPage ? colors.card : colors.controlFill;
   const focusColor = isFocused ? colors.primaryText : backgroundColor;
   return (
     <View
+      ref={boxRef}
       style={[
         styles.box,
         {
@@ -50,13 +61,11 @@ export function InputBox({
         {...inputProps}
         ref={inputRef}
         onFocus={event => {
-          setIsFocused(true);
-          setSheetTarget(event.nativeEvent.target);
+          reportFocus(event.nativeEvent.target);
           onFocus?.(event);
         }}
         onBlur={event => {
-          setIsFocused(false);
-          setSheetTarget(undefined);
+          reportFocus(undefined);
           onBlur?.(event);
         }}
         style={[

@@ -1,21 +1,14 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useColors } from '../hooks/useColors';
-import {
-  useBottomInset,
-  useListContentStyle,
-} from '../hooks/useListContentStyle';
+import { useBottomInset } from '../hooks/useListContentStyle';
 import { MAX_CONTENT_WIDTH, SPACING } from '../styles/metrics';
 import { PreviewDock } from './PreviewDock';
+import { ScreenScrollView } from './ScreenScrollView';
 
 export interface ScreenContentProps {
   /** False when the children hold their own list. */
@@ -37,7 +30,6 @@ export function ScreenFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const contentStyle = useListContentStyle();
   const paddingBottom = Math.max(useBottomInset(), SPACING.sm);
   const isSplit = Boolean(preview) && frame.width > frame.height;
   return (
@@ -62,12 +54,7 @@ export function ScreenFrame({
         <View style={[styles.fill, isSplit && styles.split]}>
           <View style={styles.fill}>
             {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[contentStyle, styles.content]}
-              >
-                {children}
-              </ScrollView>
+              <ScreenScrollView>{children}</ScreenScrollView>
             ) : (
               children
             )}
@@ -88,7 +75,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   split: { flexDirection: 'row' },
-  content: { gap: SPACING.md },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,

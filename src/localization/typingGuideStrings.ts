@@ -52,7 +52,7 @@ export const typingGuideStrings = defineStrings({
       },
       insertBlock: {
         title: '轻点文本块即可上屏',
-        detail: '按住文本块或发送键一秒，全部上屏。上屏不会替你发出消息。',
+        detail: '按住文本块或“上屏”键一秒，全部上屏。上屏不会替你发出消息。',
       },
       importField: {
         title: '捏合空格键导入',
@@ -85,7 +85,7 @@ export const typingGuideStrings = defineStrings({
       },
       insertBlock: {
         title: '點一下文字塊即可上屏',
-        detail: '按住文字塊或傳送鍵一秒，全部上屏。上屏不會替你送出訊息。',
+        detail: '按住文字塊或「上屏」鍵一秒，全部上屏。上屏不會替你送出訊息。',
       },
       importField: {
         title: '捏合空白鍵匯入',

@@ -64,7 +64,7 @@ export function GestureIllustration({ gesture }: { gesture: GestureName }) {
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>
-        <Rect width={WIDTH} height={HEIGHT} rx={12} fill={palette.background} />
+        <Rect width={WIDTH} height={HEIGHT} rx={12} fill={colors.page} />
         <G fill={palette.key}>
           {KEY_ROWS.flatMap(y =>
             KEY_COLUMNS.map(x => (

@@ -12,17 +12,25 @@ import { SPACING } from '../../styles/metrics';
 import { getSchemeType, type SchemeType } from './schemeCapabilities';
 import { useSchemeUpdate } from './useSchemeUpdate';
 
-const APPEARANCES: Record<
-  SchemeType,
-  TileAppearance & { sampleKeys?: string }
-> = {
+interface SchemeAppearance extends TileAppearance {
+  traditionalGlyph?: string;
+  /** The keys that type 你好. */
+  sampleKeys?: string;
+}
+
+const APPEARANCES: Record<SchemeType, SchemeAppearance> = {
   pinyin: { glyph: '拼', accent: 'blue', sampleKeys: 'nihao' },
   t9: { glyph: '九', accent: 'cyan', sampleKeys: '64426' },
-  doublePinyin: { glyph: '双', accent: 'violet', sampleKeys: 'nihk' },
+  doublePinyin: {
+    glyph: '双',
+    traditionalGlyph: '雙',
+    accent: 'violet',
+    sampleKeys: 'nihk',
+  },
   wubi86: { glyph: '五', accent: 'amber', sampleKeys: 'wqvb' },
   wubiPinyin: { glyph: '混', accent: 'pink', sampleKeys: 'wqvb / nihao' },
   english: { glyph: 'En', accent: 'green' },
-  chord: { glyph: '并', accent: 'violet' },
+  chord: { glyph: '并', traditionalGlyph: '並', accent: 'violet' },
   phonetic: { icon: 'cube-outline', accent: 'cyan' },
   table: { icon: 'grid-outline', accent: 'amber' },
 };
@@ -38,7 +46,7 @@ export function SchemeCard({ scheme, onPress }: SchemeCardProps) {
   const updateScheme = useSchemeUpdate(scheme);
   const name = getSchemeName(scheme, language);
   const type = getSchemeType(scheme);
-  const { sampleKeys, ...tile } = APPEARANCES[type];
+  const { sampleKeys, traditionalGlyph, ...tile } = APPEARANCES[type];
   const entryCount = scheme.importDetails?.entryCount;
   const captionParts = [
     strings.types[type],
@@ -49,6 +57,7 @@ export function SchemeCard({ scheme, onPress }: SchemeCardProps) {
     <Card isPadded={false} style={styles.card}>
       <Row
         {...tile}
+        glyph={(language === 'zh-Hant' && traditionalGlyph) || tile.glyph}
         title={name}
         titleLineCount={2}
         badge={strings.sources[scheme.source]}
