@@ -4,6 +4,7 @@ export type SkipReason =
   | 'missingSeparator'
   | 'invalidCode'
   | 'invalidText'
+  | 'unclosedQuote'
   | 'invalidWeight'
   | 'tooManyColumns'
   | 'tooLong'

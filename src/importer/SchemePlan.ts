@@ -31,6 +31,13 @@ export interface PhraseSource extends EntrySource {
 /** The built-in lexicon, spelled without tones or with the tone digits 1 to 5. */
 export type StandInDictionary = 'pinyin' | 'tonalPinyin';
 
+export interface TableRanking {
+  /** Rime's `single_char_filter`. */
+  putsCharactersFirst: boolean;
+  /** Rime's `enable_charset_filter`, which hides the characters of the CJK extensions. */
+  putsRareCharactersLast: boolean;
+}
+
 /** A validated scheme that has not been compiled yet. */
 export interface SchemePlan {
   name: string;
@@ -41,6 +48,6 @@ export interface SchemePlan {
   /** `alphabet` and `initials` are upper bounds: a key that no code uses is dropped. */
   options: ImportedOptions;
   autoCommitUnique: boolean;
-  ranksCharactersFirst: boolean;
+  ranking: TableRanking;
   omissions: readonly Omission[];
 }

@@ -26,12 +26,12 @@ const NINE_KEY_DIGITS = Array.from('23456789');
 
 /** Plans with the same key share one dictionary. A table's algebra and ranking are compiled into its lexicon. */
 function getDictionaryKey(plan: SchemePlan): string {
-  const { dictionary, engineKind, algebra, ranksCharactersFirst } = plan;
+  const { dictionary, engineKind, algebra, ranking } = plan;
   return typeof dictionary === 'string'
     ? dictionary
     : JSON.stringify([
         dictionary.key,
-        engineKind === 'table' && [algebra, ranksCharactersFirst],
+        engineKind === 'table' && [algebra, ranking],
       ]);
 }
 

@@ -5,10 +5,7 @@ import type { LearningRepository } from '../../storage/repositories';
 import { SEPARATOR_KEY, type InputEngine } from '../InputEngine';
 import { PhoneticEngine } from '../pinyin/PhoneticEngine';
 import { createTableEngine } from '../table/createTableEngine';
-import {
-  DEFAULT_TABLE_OPTIONS,
-  type TableOptions,
-} from '../table/TableOptions';
+import type { TableOptions } from '../table/TableOptions';
 import { addSchemaPhrases } from './addSchemaPhrases';
 import { createFormatter } from './createFormatter';
 import { formatKeyLabels } from './formatKeyLabels';
@@ -16,6 +13,7 @@ import { getImportedLexicon } from './getImportedLexicon';
 import {
   OPTIONS_FILE_NAME,
   PHRASES_FILE_NAME,
+  RARE_ENTRY_COST,
   SPELLINGS_FILE_NAME,
   getImportedPath,
 } from './importedFiles';
@@ -35,7 +33,6 @@ function getTableOptions(
 ): TableOptions {
   const { alphabet, initials, maxCodeLength, autoSelectPattern } = options;
   return {
-    ...DEFAULT_TABLE_OPTIONS,
     alphabet,
     initials,
     maxCodeLength,
@@ -44,6 +41,7 @@ function getTableOptions(
       autoSelectPattern === null ? null : new RegExp(autoSelectPattern),
     offersCompletions: options.offersCompletions,
     makesSentences: options.makesSentences,
+    rareEntryCost: RARE_ENTRY_COST,
     formatCode: createFormatter(options.commentRules),
   };
 }

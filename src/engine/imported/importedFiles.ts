@@ -11,6 +11,9 @@ export const PHRASES_FILE_NAME = 'phrases.lexicon';
 export const LEADING_PHRASE_COST = 0;
 export const FOLLOWING_PHRASE_COST = 1;
 
+/** In a table dictionary, an entry of at least this cost is a rare character that follows the completions. */
+export const RARE_ENTRY_COST = 3e9;
+
 export function getImportsDirectory(directories: Directories): string {
   return `${directories.shared}/imported`;
 }

@@ -71,13 +71,11 @@ export class EntryDatabase {
     );
     const texts = columns.text.split('\n');
     const weights = columns.weight.split('\n');
-    return columns.code
-      .split('\n')
-      .map((code, index) => ({
-        code,
-        text: texts[index],
-        weight: Number(weights[index]),
-      }));
+    return columns.code.split('\n').map((code, index) => ({
+      code,
+      text: texts[index],
+      weight: Number(weights[index]),
+    }));
   }
 
   close(): void {

@@ -1,6 +1,8 @@
 import { ImportError } from '../ImportError';
 import type { Omission } from '../ImportResult';
+import type { TableRanking } from '../SchemePlan';
 import {
+  getBoolean,
   getNumber,
   getString,
   getStrings,
@@ -12,7 +14,7 @@ export interface Components {
   /** The section with the settings of the main translator. */
   section: string;
   phraseFiles: { name: string; isLeading: boolean }[];
-  ranksCharactersFirst: boolean;
+  ranking: TableRanking;
   omissions: Omission[];
 }
 
@@ -89,9 +91,15 @@ export function readComponents(root: ConfigNode): Components {
       name: `${getSetting(each, 'user_dict')}.txt`,
       isLeading: getQuality(each) >= getQuality(main),
     })),
-    ranksCharactersFirst: components.some(
-      ({ type }) => type === 'single_char_filter',
-    ),
+    ranking: {
+      putsCharactersFirst: components.some(
+        ({ type }) => type === 'single_char_filter',
+      ),
+      putsRareCharactersLast: getBoolean(
+        root,
+        `${main.section}/enable_charset_filter`,
+      ),
+    },
     omissions: skipped.map(({ name, type, section }) =>
       type.startsWith('lua_')
         ? { kind: 'lua', name: section.replace(/^\*/, '') }

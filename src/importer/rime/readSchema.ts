@@ -173,7 +173,7 @@ export function readSchema(
     algebra: parseRules(getStrings(root, 'speller/algebra')),
     options: readOptions(root, components, omissions),
     autoCommitUnique: getBoolean(root, 'speller/auto_select'),
-    ranksCharactersFirst: components.ranksCharactersFirst,
+    ranking: components.ranking,
     omissions,
   };
 }

@@ -50,10 +50,11 @@ const COLUMN_NAMES: readonly (readonly [Column, RegExp])[] = [
 /** `[Data]` ends the settings of a fcitx table, and `...` the header of a Rime table. */
 const SETTINGS_END = /^\s*(?:\[(?:Data|数据)\]|\.\.\.)\s*$/;
 const SETTINGS_LINE = /^(?:name:|KeyCode=|键码=)/;
-const IGNORED_LINE = /^\s*(?:#|\/\/ |sep=.$)|^[\s,;"]*$/;
+const IGNORED_LINE = /^\s*(?:#|```|\/\/ |sep=.$)|^[\s,;"]*$/;
+const POINT_GROUPED_NUMBER = /^[1-9]\d{0,2}(?:\.\d{3})+$/;
 const PLAIN_CODE = /^(?:[a-z]+|[A-Z]+)$/;
 
-/** Comments, blank lines and a spreadsheet's empty rows. */
+/** Comments, blank lines, Markdown fences and a spreadsheet's empty rows. */
 export function isIgnoredLine(line: string): boolean {
   return IGNORED_LINE.test(line);
 }
@@ -73,7 +74,11 @@ function findNamedFormat(lines: readonly string[]): FileFormat | null {
         name =>
           COLUMN_NAMES.find(([, names]) => names.test(name))?.[0] ?? 'other',
       );
-      if (columns.includes('code') && columns.includes('text')) {
+      const isAllNamed = columns.length > 1 && !columns.includes('other');
+      if (
+        isAllNamed ||
+        (columns.includes('code') && columns.includes('text'))
+      ) {
         const readRow = createColumnFormat(delimiter, columns);
         return { headerLineCount: index + 1, readRow };
       }
@@ -134,6 +139,38 @@ function scoreLine(readRow: RowFormat, line: string): number {
   );
 }
 
+/** `12.000` is twelve thousand when no weight is plainly a fraction, and some have no point at all. */
+function hasThousandsPoints(
+  readRow: RowFormat,
+  sample: readonly string[],
+): boolean {
+  const weights = sample
+    .map(readRow)
+    .flatMap(row =>
+      typeof row === 'string' || row[0].weight === '' ? [] : [row[0].weight],
+    );
+  const pointedWeights = weights.filter(weight => weight.includes('.'));
+  return (
+    pointedWeights.length > 0 &&
+    pointedWeights.length < weights.length &&
+    pointedWeights.every(weight => POINT_GROUPED_NUMBER.test(weight))
+  );
+}
+
+function removeThousandsPoints(readRow: RowFormat): RowFormat {
+  return line => {
+    const row = readRow(line);
+    return typeof row === 'string'
+      ? row
+      : row.map(entry => ({
+          ...entry,
+          weight: POINT_GROUPED_NUMBER.test(entry.weight)
+            ? entry.weight.replace(/\./g, '')
+            : entry.weight,
+        }));
+  };
+}
+
 /** Chooses one format for the whole file from its leading `lines`. */
 export function* detectFormat(lines: readonly string[]): Steps<FileFormat> {
   const settingsLineCount = countSettingsLines(lines);
@@ -153,8 +190,11 @@ export function* detectFormat(lines: readonly string[]): Steps<FileFormat> {
     scores.push(sample.reduce((sum, line) => sum + scoreLine(format, line), 0));
     yield;
   }
+  const readRow = formats[scores.indexOf(Math.max(...scores))];
   return {
     headerLineCount,
-    readRow: formats[scores.indexOf(Math.max(...scores))],
+    readRow: hasThousandsPoints(readRow, sample)
+      ? removeThousandsPoints(readRow)
+      : readRow,
   };
 }

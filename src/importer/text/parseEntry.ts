@@ -14,6 +14,7 @@ const PLAIN_CODE = /^[a-z]+$/;
 const PRINTABLE_ASCII = /^[!-~]+$/;
 const SYLLABLE_SEPARATORS = /[\s'’]/g;
 const CONTROL_CHARACTER = /[^ -~\u00a0-\uffff]/;
+const UNCLOSED_QUOTE = /^"[^"]+$/;
 const DECIMAL_NUMBER = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d{1,2})?$/i;
 const GROUPED_NUMBER = /^[-+]?[1-9]\d{0,2}(?:[,'\s]\d{3})+(?:\.\d+)?$/;
 const DECIMAL_COMMA_NUMBER = /^[-+]?\d+,\d+$/;
@@ -55,7 +56,8 @@ export function parseEntry(raw: RawEntry): DictEntry | SkipReason {
     return 'missingText';
   }
   if (!PRINTABLE_ASCII.test(code)) {
-    return 'invalidCode';
+    // A word and its frequency.
+    return Number.isNaN(parseNumber(text)) ? 'invalidCode' : 'missingCode';
   }
   if (
     code.length > MAX_COMPOSITION_KEY_COUNT ||
@@ -65,6 +67,10 @@ export function parseEntry(raw: RawEntry): DictEntry | SkipReason {
   }
   if (CONTROL_CHARACTER.test(text)) {
     return 'invalidText';
+  }
+  // The first line of a spreadsheet cell that holds a line break.
+  if (UNCLOSED_QUOTE.test(text)) {
+    return 'unclosedQuote';
   }
   return Number.isFinite(weight) ? { code, text, weight } : 'invalidWeight';
 }

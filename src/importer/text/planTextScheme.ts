@@ -32,7 +32,7 @@ export function planTextScheme(file: TextFile): SchemePlan {
       makesSentences: false,
     },
     autoCommitUnique: false,
-    ranksCharactersFirst: false,
+    ranking: { putsCharactersFirst: false, putsRareCharactersLast: false },
     omissions: [],
   };
 }

@@ -211,6 +211,17 @@ describe('a table scheme', () => {
     expect(phone.getCandidateTexts(2)).toEqual(['明', '明日']);
   });
 
+  test('with enable_charset_filter ranks rare characters after the completions', async () => {
+    await importScheme(
+      writeSchema({ translator: { enable_charset_filter: true } }),
+      ['𠮷\tab\t9', '明\tab', '朋\tabc'],
+    );
+
+    phone.typeKeys('ab');
+
+    expect(phone.getCandidateTexts(3)).toEqual(['明', '朋', '𠮷']);
+  });
+
   test('from a text dictionary waits for Space, and leaves unused keys to punctuation', async () => {
     const { schemes } = await phone.importBytes('words.txt', 'nh\t你好');
     phone.selectScheme(schemes[0]);

@@ -57,6 +57,7 @@ test.each([
     '"nh","年会","900"\n,,\n"nh","你好","1,200"\n"yx","a@b.cn","5"',
   ],
   ['semicolons and decimal commas', 'nh;年会;0,25\nnh;你好;0,5\nyx;a@b.cn;1'],
+  ['thousands points', 'nh\t年会\t900\nnh\t你好\t1.200\nyx\ta@b.cn\t5'],
   ['positioned phrases', 'nh=2,年会\nnh=1,你好\nyx=1,a@b.cn'],
   [
     'a fcitx table',
@@ -101,7 +102,7 @@ test('tells text first from code first when both are ASCII', async () => {
 test('reports each skipped line with its number and reason', async () => {
   const content = [
     '# mine',
-    ...writeCodeRows(30),
+    ...writeCodeRows(40),
     'abc\t',
     '\t字',
     'abc',
@@ -109,6 +110,7 @@ test('reports each skipped line with its number and reason', async () => {
     'ab\t字\tmany',
     'ab\t字\t1\tx',
     'ab\t\t7',
+    'ab\t"字',
   ];
 
   const { lineReport } = await phone.importBytes(
@@ -119,13 +121,14 @@ test('reports each skipped line with its number and reason', async () => {
   expect(
     lineReport.lines.map(line => `${line.lineNumber} ${line.reason}`),
   ).toEqual([
-    '32 missingText',
-    '33 missingCode',
-    '34 missingSeparator',
-    '35 invalidCode',
-    '36 invalidWeight',
-    '37 tooManyColumns',
-    '38 missingText',
+    '42 missingText',
+    '43 missingCode',
+    '44 missingSeparator',
+    '45 invalidCode',
+    '46 invalidWeight',
+    '47 tooManyColumns',
+    '48 missingText',
+    '49 unclosedQuote',
   ]);
 });
 
@@ -157,17 +160,20 @@ test.each([
   },
 );
 
-test.each(['你好\t500\n谢谢\t400', '你好\n谢谢', '# nothing', ''])(
-  'rejects %j and shows the expected format',
-  async content => {
-    const failure = await phone.getFailure('words.txt', content);
+test.each([
+  '你好\t500\n谢谢\t400',
+  '你好\n谢谢',
+  '# nothing',
+  'code\tweight\nnh\t5',
+  '',
+])('rejects %j and shows the expected format', async content => {
+  const failure = await phone.getFailure('words.txt', content);
 
-    expect(failure?.code).toBe('noEntries');
-    expect(getImportFailureMessage(failure!, 'en')).toContain(
-      'code<TAB>text<TAB>weight',
-    );
-  },
-);
+  expect(failure?.code).toBe('noEntries');
+  expect(getImportFailureMessage(failure!, 'en')).toContain(
+    'code<TAB>text<TAB>weight',
+  );
+});
 
 test.each([
   ['UTF-16', Buffer.from('\ufeffnh\t你好', 'utf16le')],

@@ -120,7 +120,7 @@ function* findTextMatches(
 
 /**
  * Returns up to `MAX_MATCH_COUNT` entries whose code starts with `query` or whose text contains one of `textForms`,
- * exact matches first.
+ * exact matches first, then the commonest.
  */
 export function* searchLexicon(
   lexicon: Lexicon,
@@ -142,13 +142,13 @@ export function* searchLexicon(
   for (const text of new Set(textForms)) {
     yield* findTextMatches(lexicon, text, matches);
   }
-  matches.exact.sort(
-    (left, right) => lexicon.getCost(left) - lexicon.getCost(right),
-  );
-  return [...new Set([...matches.exact, ...matches.partial])].slice(
-    0,
-    MAX_MATCH_COUNT,
-  );
+  const sortByCost = (indexes: number[]) =>
+    indexes.sort(
+      (left, right) => lexicon.getCost(left) - lexicon.getCost(right),
+    );
+  return [
+    ...new Set([...sortByCost(matches.exact), ...sortByCost(matches.partial)]),
+  ].slice(0, MAX_MATCH_COUNT);
 }
 
 /** The letters that codes start with, in the order of the entries. */

@@ -26,12 +26,11 @@ export function ImportResultCard({
     ({ names }) => names,
   ).length;
   const details = [
-    isSingle
-      ? strings.entryCount(importDetails?.entryCount ?? 0)
-      : schemes.map(scheme => scheme.name).join(strings.listSeparator),
+    isSingle && strings.entryCount(importDetails?.entryCount ?? 0),
     lineReport.skippedCount > 0 &&
       strings.skippedLineCount(lineReport.skippedCount),
     omissionCount > 0 && strings.omissionCount(omissionCount),
+    !isSingle && schemes.map(scheme => scheme.name).join(strings.listSeparator),
   ];
 
   const selectScheme = () => {
