@@ -20,7 +20,7 @@ export const HTTP_MODES: readonly HttpMode[] = [
   ...(Object.keys(FAILURE_REPLIES) as FailureName[]),
 ];
 
-export const FAKE_LATENCY_MS = 600;
+const FAKE_LATENCY_MS = 600;
 
 /** Answers in memory and never touches the network. */
 export class FakeHttpTransport implements HttpTransport {

@@ -1,4 +1,4 @@
-export interface ProviderReply {
+interface ProviderReply {
   status: number;
   body: string;
 }

@@ -6,7 +6,7 @@ import {
   type ProviderAddress,
 } from './providerUrl';
 
-export type AiAccess =
+type AiAccess =
   | { error: 'noFullAccess' | 'noProvider' | 'invalidUrl' }
   | { error: 'noConsent'; host: string }
   | { error: null; provider: AiProvider; address: ProviderAddress };

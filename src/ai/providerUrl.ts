@@ -9,7 +9,7 @@ export interface ProviderAddress {
 const HTTPS_PORT = 443;
 const MAX_PORT = 65_535;
 const MAX_HOSTNAME_LENGTH = 253;
-export const MAX_BASE_URL_LENGTH = 2000;
+const MAX_BASE_URL_LENGTH = 2000;
 const COMPLETIONS_PATH = '/chat/completions';
 
 const BASE_URL = /^https:\/\/([a-z\d.-]+)(?::([1-9]\d*))?(\/[\w./~:%+=-]*)?$/i;

@@ -3,7 +3,7 @@ import { Store, type ReadableStore } from '../services/Store';
 import type { Settings } from '../storage/settings';
 import type { BufferBlock } from './draft/blocks';
 
-export interface Countdown {
+interface Countdown {
   blockId: string;
   durationMs: number;
   endTime: number;

@@ -5,7 +5,7 @@ import { EMPTY_DRAFT, type Draft } from './draft/blocks';
  * `importPartial`: the host may have exposed only the text near the caret.
  * `selectionInField`: an insertion was refused because it would delete a selection that was not imported.
  */
-export type BufferNotice =
+type BufferNotice =
   'limitReached' | 'fieldEmpty' | 'importPartial' | 'selectionInField';
 
 export interface BufferState {

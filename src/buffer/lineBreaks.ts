@@ -6,7 +6,7 @@ const LINE_BREAK_RUN = new RegExp(`[${LINE_BREAK_CLASS}]+`, 'g');
 // `\s` omits U+0085.
 const WHITESPACE = /[\s\u0085]/;
 
-export interface InsertionText {
+interface InsertionText {
   /** What the field receives. It is empty, or no line break follows its last visible character. */
   text: string;
   /** The trailing line breaks, which belong to the next block. */

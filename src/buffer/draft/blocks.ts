@@ -37,7 +37,7 @@ export const EMPTY_DRAFT: Draft = {
 };
 
 /** In code points. */
-export const MAX_BUFFER_CHARACTERS = 20_000;
+const MAX_BUFFER_CHARACTERS = 20_000;
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 

@@ -3,7 +3,7 @@ import type { ClipEntry } from '../../storage/models';
 import type { ClipboardRepository } from '../../storage/repositories';
 import type { DraftEditor } from '../draft/DraftEditor';
 
-export type ClipboardNotice = 'empty' | 'tooLong' | 'writeFailed';
+type ClipboardNotice = 'empty' | 'tooLong' | 'writeFailed';
 
 interface ClipboardState {
   entries: readonly ClipEntry[];

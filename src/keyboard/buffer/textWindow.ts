@@ -15,7 +15,7 @@ export interface Fragment {
   end: number;
 }
 
-export function getTextLength(blocks: readonly BufferBlock[]): number {
+function getTextLength(blocks: readonly BufferBlock[]): number {
   return blocks.reduce((sum, block) => sum + block.text.length, 0);
 }
 
