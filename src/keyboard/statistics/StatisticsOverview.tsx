@@ -15,6 +15,8 @@ const PANEL_CHROME_HEIGHT = 64;
 const MAX_CARD_WIDTH_FRACTION = 0.32;
 /** From this width on, the bars stand beside the figures instead of under them. */
 const WIDE_PANEL_WIDTH = 520;
+/** Below this width the figure is smaller and the streak is left to the card. */
+const NARROW_PANEL_WIDTH = 360;
 
 interface StatisticsOverviewProps {
   summary: StatisticsSummary;
@@ -33,6 +35,9 @@ export function StatisticsOverview({
   const pet = useSetting('pet');
   const { keysWidth, keysHeight } = useMetrics();
   const { characterCount } = summary.today;
+  const isNarrow = keysWidth < NARROW_PANEL_WIDTH;
+  const total = `${strings.total} ${formatCount(summary.totalCount)}`;
+  const streak = `${strings.streak} ${strings.dayCount(summary.streakDayCount)}`;
   const cardScale = Math.min(
     (keysHeight - PANEL_CHROME_HEIGHT) / CARD_HEIGHT,
     (keysWidth * MAX_CARD_WIDTH_FRACTION) / CARD_WIDTH,
@@ -49,7 +54,7 @@ export function StatisticsOverview({
         <View style={styles.figures}>
           <KeyboardText
             testID="statistics-today"
-            size={28}
+            size={isNarrow ? 21 : 28}
             weight="800"
             numberOfLines={1}
           >
@@ -63,7 +68,7 @@ export function StatisticsOverview({
             color={palette.secondaryText}
             numberOfLines={1}
           >
-            {`${strings.total} ${formatCount(summary.totalCount)} · ${strings.streak} ${strings.dayCount(summary.streakDayCount)}`}
+            {isNarrow ? total : `${total} · ${streak}`}
           </KeyboardText>
         </View>
         <WeekBars days={summary.days} palette={palette} />

@@ -9,6 +9,7 @@ import { useSchemes, useSettings } from '../../hooks/useAppState';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useStrings } from '../../hooks/useStrings';
 import {
+  CARD_HEIGHT,
   CARD_WIDTH,
   StatisticsCard,
 } from '../../keyboard/statistics/StatisticsCard';
@@ -21,6 +22,9 @@ import { setupStrings } from '../../localization/setupStrings';
 import { statisticsStrings } from '../../localization/statisticsStrings';
 import { SPACING } from '../../styles/metrics';
 import { useStatisticsSummary } from './useStatisticsSummary';
+
+/** The header, the buttons and their margins. */
+const SCREEN_CHROME_HEIGHT = 160;
 
 function ExportNotice({ status }: { status: CardExportStatus }) {
   const strings = useStrings(statisticsStrings);
@@ -58,7 +62,7 @@ export function StatsCardScreen() {
   const summary = useStatisticsSummary(WEEK_DAY_COUNT);
   const schemes = useSchemes();
   const { theme, pet } = useSettings();
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const { cardRef, status, saveCard, shareCard } = useCardExport(imageExporter);
 
   // The notice is pinned with the buttons, so that it is seen wherever the card is scrolled to.
@@ -96,7 +100,11 @@ export function StatsCardScreen() {
           schemes={schemes}
           theme={theme}
           pet={pet}
-          scale={Math.min(1, (width - 2 * SPACING.lg) / CARD_WIDTH)}
+          scale={Math.min(
+            1,
+            (width - 2 * SPACING.lg) / CARD_WIDTH,
+            (height - SCREEN_CHROME_HEIGHT) / CARD_HEIGHT,
+          )}
         />
       </View>
       <Footnote isCentered>{strings.privacyNote}</Footnote>

@@ -58,6 +58,15 @@ export function LearnedWordSheet({
       hasUnsavedChanges={isDirty}
       onClose={onClose}
     >
+      <TextField
+        control={control}
+        name="text"
+        label={strings.word}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChangeText={fillCode}
+        formatError={formatError}
+      />
       <SegmentedControl
         label={strings.codeSpace}
         isFullWidth
@@ -70,15 +79,6 @@ export function LearnedWordSheet({
           setValue('codeSpace', value);
           fillCode();
         }}
-      />
-      <TextField
-        control={control}
-        name="text"
-        label={strings.word}
-        autoCapitalize="none"
-        autoCorrect={false}
-        onChangeText={fillCode}
-        formatError={formatError}
       />
       {codeSpace !== 'english' && (
         <TextField

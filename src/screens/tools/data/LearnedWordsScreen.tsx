@@ -19,6 +19,7 @@ import type { AppStorage } from '../../../storage/repositories';
 import { SPACING } from '../../../styles/metrics';
 import { DeletableList } from './DeletableList';
 import { LearnedWordSheet } from './LearnedWordSheet';
+import { NoMatches } from './NoMatches';
 import { useItemSheet } from './useItemSheet';
 import type { LearnedWordForm } from './wordForms';
 
@@ -157,12 +158,7 @@ export function LearnedWordsScreen() {
         ListHeaderComponent={header}
         ListEmptyComponent={
           wordCount > 0 ? (
-            <EmptyState
-              icon="search"
-              accent="gray"
-              title={strings.noMatchesTitle}
-              message={strings.noMatchesMessage}
-            />
+            <NoMatches />
           ) : (
             <EmptyState
               icon="school-outline"

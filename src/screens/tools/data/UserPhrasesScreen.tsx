@@ -13,6 +13,7 @@ import { createId } from '../../../storage/createId';
 import type { UserPhrase } from '../../../storage/models';
 import type { AppStorage } from '../../../storage/repositories';
 import { DeletableList } from './DeletableList';
+import { NoMatches } from './NoMatches';
 import { PhraseSheet } from './PhraseSheet';
 import { useItemSheet } from './useItemSheet';
 
@@ -55,12 +56,7 @@ export function UserPhrasesScreen() {
   }
 
   const emptyState = hasPhrases ? (
-    <EmptyState
-      icon="search"
-      accent="gray"
-      title={strings.noMatchesTitle}
-      message={strings.noMatchesMessage}
-    />
+    <NoMatches />
   ) : (
     <EmptyState
       icon="chatbox-ellipses-outline"
