@@ -8,6 +8,12 @@ import {
   type Suggestions,
 } from './EnglishSuggester';
 import { canAssistTyping, canLearn, isCapitalExpected } from './fieldRules';
+import {
+  adjustSpace,
+  revertCorrectionInAddress,
+  type Correction,
+  type LastEdit,
+} from './lastEdit';
 import { replaceTextBefore } from './replaceTextBefore';
 import {
   isSentenceStart,
@@ -17,20 +23,6 @@ import {
 
 const LETTER = /^[A-Za-z]$/;
 const WORD_ENDING = /^[ .,!?;:)"]$/;
-const CLOSING_PUNCTUATION = /^[.,!?;:)]$/;
-/** After `name.` or `http:`, these show that the word was the start of an address. */
-const ADDRESS_CONTINUATION = /^[.:][\w/]$/;
-const WORD_AND_SPACE = /[\w)"'’”] $/;
-
-interface Correction {
-  kind: 'correction';
-  typedText: string;
-  text: string;
-  ending: string;
-}
-
-/** What the previous key did, as far as the next key depends on it. */
-type LastEdit = Correction | { kind: 'other' | 'space' | 'automaticSpace' };
 
 /** `unedited` words were pasted or already there, and are neither corrected nor learned. */
 type WordState = 'unedited' | 'edited' | 'corrected' | 'reverted';
@@ -57,17 +49,15 @@ export class EnglishInput {
     touchOffset?: TouchOffset,
   ): void {
     const { lastEdit } = this;
-    this.lastEdit = { kind: 'other' };
-    if (!canAssistTyping(field)) {
+    const isAssisted = canAssistTyping(field);
+    const spaceEdit = isAssisted
+      ? adjustSpace(target, lastEdit, character)
+      : null;
+    this.lastEdit = spaceEdit ?? { kind: 'other' };
+    if (!isAssisted) {
       target.insertText(character);
-    } else if (!this.adjustSpace(target, lastEdit, character)) {
-      if (
-        lastEdit.kind === 'correction' &&
-        ADDRESS_CONTINUATION.test(lastEdit.ending + character)
-      ) {
-        const { text, typedText, ending } = lastEdit;
-        replaceTextBefore(target, text + ending, typedText + ending);
-      }
+    } else if (spaceEdit === null) {
+      revertCorrectionInAddress(target, lastEdit, character);
       if (WORD_ENDING.test(character)) {
         this.endWord(target, field, character);
       } else {
@@ -182,34 +172,6 @@ export class EnglishInput {
     this.wordState = 'unedited';
     this.touchOffsets = [];
     this.cache = null;
-  }
-
-  /** Returns true when `character` is used up by changing the space before the caret. */
-  private adjustSpace(
-    target: TextTarget,
-    lastEdit: LastEdit,
-    character: string,
-  ): boolean {
-    if (lastEdit.kind === 'automaticSpace' && character === ' ') {
-      this.lastEdit = { kind: 'space' };
-      return target.getTextBefore().endsWith(' ');
-    }
-    if (
-      lastEdit.kind === 'automaticSpace' &&
-      CLOSING_PUNCTUATION.test(character)
-    ) {
-      this.lastEdit = lastEdit;
-      return replaceTextBefore(target, ' ', `${character} `);
-    }
-    const isSecondSpace =
-      character === ' ' &&
-      (lastEdit.kind === 'space' ||
-        (lastEdit.kind === 'correction' && lastEdit.ending === ' '));
-    return (
-      isSecondSpace &&
-      WORD_AND_SPACE.test(target.getTextBefore()) &&
-      replaceTextBefore(target, ' ', '. ')
-    );
   }
 
   private endWord(

@@ -13,6 +13,7 @@ const SUGGESTION_COUNT = 5;
 const EMOJI_INDEX = 3;
 /** Shorter keywords are country codes and letters. */
 const MIN_EMOJI_KEYWORD_LENGTH = 3;
+const MIN_UNFINISHED_LENGTH = 4;
 const MAX_LEARNED_LENGTH = 32;
 
 export interface EnglishSources {
@@ -93,8 +94,17 @@ export class EnglishSuggester {
         ranked.some(each => each.isLearned && each.text === word),
       );
     const ownWord = this.ranker.findDictionaryWord(typed.text);
+    // `tomor` is more likely the start of "tomorrow" than a misspelled "tumor".
+    const isUnfinished =
+      code.length >= MIN_UNFINISHED_LENGTH &&
+      correction !== null &&
+      getWordCode(correction) !== code &&
+      ranked[0].text !== correction;
     const isCorrected =
-      canCorrect && correction !== null && phrases.length === 0;
+      canCorrect &&
+      correction !== null &&
+      phrases.length === 0 &&
+      !isUnfinished;
     const candidates = removeDuplicates([
       ...(ownWord?.isOffensive
         ? []

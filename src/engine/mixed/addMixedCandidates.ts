@@ -7,7 +7,7 @@ import {
   readNext,
 } from './candidateSequences';
 import { isPinyinPrefix } from './isPinyinPrefix';
-import { replaceCandidates } from './replaceCandidates';
+import { transformDecoding } from './transformDecoding';
 import type { UserPhraseIndex } from './UserPhraseIndex';
 
 /** Unless the keys are clearly English, words and emoji follow this many conversions of the whole input. */
@@ -82,37 +82,51 @@ export function addMixedCandidates(
   engine: InputEngine,
   sources: MixedSources,
 ): InputEngine {
-  return replaceCandidates(engine, (source, keys) => {
-    const conversions: Candidate[] = [];
-    let next = readNext(source);
-    while (
-      next !== null &&
-      conversions.length < PROTECTED_CANDIDATE_COUNT &&
-      (next.keyCount === keys.length || conversions.length === 0)
-    ) {
-      conversions.push(next);
-      next = readNext(source);
-    }
-    const createLiterals = (texts: readonly string[]) =>
-      texts.map(text => createLiteralCandidate(text, keys));
-    const emoji = findEmoji(
-      sources.emoji,
-      conversions.filter(candidate => candidate.keyCount === keys.length),
-    );
-    const english = findEnglishWord(sources, keys);
-    if (english !== null) {
+  return transformDecoding(
+    engine,
+    ({ candidates: source, keyLabels }, keys) => {
+      const conversions: Candidate[] = [];
+      let next = readNext(source);
+      while (
+        next !== null &&
+        conversions.length < PROTECTED_CANDIDATE_COUNT &&
+        (next.keyCount === keys.length || conversions.length === 0)
+      ) {
+        conversions.push(next);
+        next = readNext(source);
+      }
+      const createLiterals = (texts: readonly string[]) =>
+        texts.map(text => createLiteralCandidate(text, keys));
+      const emoji = findEmoji(
+        sources.emoji,
+        conversions.filter(candidate => candidate.keyCount === keys.length),
+      );
+      const english = findEnglishWord(sources, keys);
       // A conversion that the user has chosen for these keys stays first.
-      const index = Math.max(english.index, conversions[0]?.isLearned ? 1 : 0);
-      conversions.splice(index, 0, createLiteralCandidate(english.text, keys));
-    }
-    return prependCandidates(
-      [
-        ...createLiterals(sources.phrases?.findTexts(keys) ?? []),
-        ...conversions,
-        ...createLiterals(emoji),
-        ...(next === null ? [] : [next]),
-      ],
-      source,
-    );
-  });
+      const englishIndex = Math.max(
+        english?.index ?? Infinity,
+        conversions[0]?.isLearned ? 1 : 0,
+      );
+      if (english !== null) {
+        conversions.splice(
+          englishIndex,
+          0,
+          createLiteralCandidate(english.text, keys),
+        );
+      }
+      const candidates = prependCandidates(
+        [
+          ...createLiterals(sources.phrases?.findTexts(keys) ?? []),
+          ...conversions,
+          ...createLiterals(emoji),
+          ...(next === null ? [] : [next]),
+        ],
+        source,
+      );
+      return {
+        candidates,
+        keyLabels: englishIndex === 0 ? Array.from(keys) : keyLabels,
+      };
+    },
+  );
 }

@@ -1,6 +1,6 @@
 import type { Candidate, InputEngine } from '../InputEngine';
 import { createSequence, readNext } from '../mixed/candidateSequences';
-import { replaceCandidates } from '../mixed/replaceCandidates';
+import { transformDecoding } from '../mixed/transformDecoding';
 import type { ScriptConverter } from './createScriptConverter';
 
 /** Converts what candidates show and insert. Their words stay in the dictionary's script, for learning. */
@@ -19,13 +19,14 @@ export function addScriptConversion(
           .map(text => ({ ...candidate, text }));
   }
 
-  return replaceCandidates(engine, source => {
+  return transformDecoding(engine, result => {
     let forms: Candidate[] = [];
-    return createSequence(() => {
+    const candidates = createSequence(() => {
       if (forms.length === 0) {
-        forms = listForms(readNext(source));
+        forms = listForms(readNext(result.candidates));
       }
       return forms.shift() ?? null;
     });
+    return { candidates };
   });
 }

@@ -29,15 +29,33 @@ export function createScriptConverter(
 
   const toTraditional = openTable('toTraditional');
   const toRegional = openTable(traditionalRegion);
+
+  /** Text that is already Traditional keeps the characters that both scripts use: 范 in 范先生來. */
+  function restoreSharedCharacters(
+    text: string,
+    convertedText: string,
+  ): string {
+    const convertedCharacters = Array.from(convertedText);
+    return Array.from(text, (character, index) =>
+      listTableForms(toTraditional, [character]).includes(character)
+        ? character
+        : convertedCharacters[index],
+    ).join('');
+  }
+
   function listForms(words: readonly string[]): string[] {
     const text = words.join('');
-    // Converting Traditional text again would change the characters that both scripts use: 范 in 范先生來.
-    const isTraditional =
-      toSimplified.convertWords(words) !== text &&
-      toTraditional.findOtherForms(text).length === 0;
-    const forms = isTraditional ? [text] : listTableForms(toTraditional, words);
+    const forms = listTableForms(toTraditional, words);
+    if (
+      forms.length === 1 &&
+      forms[0] !== text &&
+      toSimplified.convertWords(words) !== text
+    ) {
+      forms[0] = restoreSharedCharacters(text, forms[0]);
+    }
     return forms.map(form => toRegional.convertWords([form]));
   }
+
   return { convertWord: text => listForms([text])[0], listForms };
 }
 

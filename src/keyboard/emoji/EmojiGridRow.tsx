@@ -17,7 +17,7 @@ interface EmojiGridRowProps {
   onChooseSkinTone(emoji: string): void;
 }
 
-export const EmojiGridRow = memo(function EmojiGridRow({
+function GridRow({
   row,
   emojiIndex,
   cellWidth,
@@ -68,7 +68,9 @@ export const EmojiGridRow = memo(function EmojiGridRow({
       })}
     </View>
   );
-});
+}
+
+export const EmojiGridRow = memo(GridRow);
 
 const styles = StyleSheet.create({
   heading: {

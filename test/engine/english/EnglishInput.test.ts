@@ -76,6 +76,7 @@ describe('correction', () => {
     'color colour ok lol ',
     "the dog's bowl ",
     'TEH ',
+    'see you tomor ',
     'ask Meilin and Jun ',
     'teh2 ',
     'teh@exmaple.com ',

@@ -13,6 +13,12 @@ test('an English word that spells no Pinyin comes first, with its capitals', asy
   expect((await listTexts('iphone'))[0]).toBe('iPhone');
 });
 
+test('the composition of a leading English word is not split into syllables', async () => {
+  const { typeKeys, getCompositionText } = await createSessionFixture();
+  typeKeys('iphone');
+  expect(getCompositionText()).toBe('iphone');
+});
+
 test('an English word that also spells Pinyin follows the conversions', async () => {
   const texts = await listTexts('women');
   expect(texts[0]).toBe('我们');
@@ -35,11 +41,11 @@ test('Return inserts the letters as typed', async () => {
 });
 
 test.each([
-  ['pinyin', 'shengri'],
-  ['doublePinyin', 'ugri'],
-  ['t9', '7436474'],
+  ['pinyin', 'xiongmao'],
+  ['doublePinyin', 'xsmk'],
+  ['t9', '94664626'],
 ])('%s offers an emoji for a keyword', async (schemeId, keys) => {
-  expect(await listTexts(keys, schemeId)).toContain('🎉');
+  expect(await listTexts(keys, schemeId)).toContain('🐼');
 });
 
 test('emoji do not displace the first five conversions', async () => {

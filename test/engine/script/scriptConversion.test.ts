@@ -60,6 +60,7 @@ test.each([
   ['simplified', '頭髮乾燥', '头发干燥'],
   ['simplified', '乾隆著名', '乾隆著名'],
   ['traditional', '范先生來了', '范先生來了'],
+  ['traditional', '关於头发', '關於頭髮'],
   ['traditional', '𠮷野家 ok', '𠮷野家 ok'],
 ] as const)('to %s, %s becomes %s', async (script, text, expected) => {
   const { runtime } = await createSessionFixture();

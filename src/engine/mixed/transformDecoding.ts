@@ -1,20 +1,16 @@
-import type { Candidate, InputEngine } from '../InputEngine';
+import type { DecodeResult, InputEngine } from '../InputEngine';
 
-/** An engine that differs from `engine` only in its candidates. */
-export function replaceCandidates(
+/** An engine that differs from `engine` only in the parts of the result that `getChanges` returns. */
+export function transformDecoding(
   engine: InputEngine,
-  listCandidates: (
-    source: Iterator<Candidate>,
-    keys: string,
-  ) => Iterator<Candidate>,
+  getChanges: (result: DecodeResult, keys: string) => Partial<DecodeResult>,
 ): InputEngine {
   return {
     acceptsKey: (key, keys) => engine.acceptsKey(key, keys),
     shouldCommitBefore: (key, keys) => engine.shouldCommitBefore(key, keys),
     decode(input) {
       const result = engine.decode(input);
-      const candidates = listCandidates(result.candidates, input.keys);
-      return { ...result, candidates };
+      return { ...result, ...getChanges(result, input.keys) };
     },
     learnCommit: commit => engine.learnCommit(commit),
     forgetCandidate: candidate => engine.forgetCandidate(candidate),
