@@ -128,6 +128,7 @@ test('a setting that cannot be saved says so and keeps its value', async ({
   page,
 }) => {
   await phone.open({ app: 'companion' });
+  await page.getByRole('switch', { name: 'Haptics' }).waitFor();
   await page.evaluate(() => window.preview.fileSystem.failWritesAfter(0));
 
   await page.getByRole('switch', { name: 'Haptics' }).click();
@@ -182,7 +183,7 @@ test('the try-it field stays above the keyboard on a small phone', async ({
     hasFullAccess: false,
   });
 
-  await page.getByLabel('Try typing here').click();
+  await page.getByLabel('Try typing here').tap();
 
   await expect(phone.keyboard).toBeVisible();
   await expect(page.getByLabel('Try typing here')).toBeInViewport({ ratio: 1 });

@@ -93,7 +93,7 @@ test.describe('Layout Editor', () => {
   test('an empty output is refused beside its field', async ({ page }) => {
     await editKey(page, 'q', '');
 
-    await expect(page.getByText('This can’t be empty.').first()).toBeVisible();
+    await expect(page.getByText('Fill in this field.').first()).toBeVisible();
   });
 
   test('two swapped keys reach the keyboard, and a reset restores them', async ({

@@ -37,7 +37,11 @@ export function IconTile({
         <AppText
           variant="heading"
           allowFontScaling={false}
-          style={{ color: text, fontSize: size * 0.47, lineHeight: size * 0.7 }}
+          style={{
+            color: text,
+            fontSize: size * (glyph?.length === 1 ? 0.47 : 0.38),
+            lineHeight: size * 0.7,
+          }}
         >
           {glyph}
         </AppText>

@@ -18,7 +18,9 @@ export function Touchable({ style, ...pressableProps }: TouchableProps) {
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled &&
+          !pressableProps['aria-busy'] &&
+          styles.disabled,
       ]}
     />
   );

@@ -2,7 +2,7 @@ import { defineStrings } from './defineStrings';
 
 export const layoutEditorStrings = defineStrings({
   en: {
-    title: 'Layout Editor',
+    title: 'Layout editor',
     instruction: (layoutName: string) =>
       `Tap a key to change it. Changes apply to every scheme that uses the ${layoutName} layout.`,
     editKey: (label: string) => `Edit key ${label}`,
@@ -14,7 +14,6 @@ export const layoutEditorStrings = defineStrings({
     swipeOutputHint: 'Typed by a swipe up. Optional',
     apply: 'Apply',
     restoreKey: 'Restore this key',
-    required: 'This can’t be empty.',
     tooLong: (limit: number) => `Use at most ${limit} characters.`,
     lineBreak: 'Line breaks and tabs aren’t allowed.',
     missingTitle: 'This layout can’t be saved yet',
@@ -39,7 +38,6 @@ export const layoutEditorStrings = defineStrings({
     swipeOutputHint: '上滑时输入，可留空',
     apply: '应用',
     restoreKey: '恢复此按键',
-    required: '此项不能为空。',
     tooLong: limit => `最多 ${limit} 个字符。`,
     lineBreak: '不能包含换行或制表符。',
     missingTitle: '此布局暂时无法保存',
@@ -64,7 +62,6 @@ export const layoutEditorStrings = defineStrings({
     swipeOutputHint: '上滑時輸入，可留空',
     apply: '套用',
     restoreKey: '還原這個按鍵',
-    required: '這個欄位不能空白。',
     tooLong: limit => `最多 ${limit} 個字元。`,
     lineBreak: '不能包含換行或定位字元。',
     missingTitle: '這個配置目前無法儲存',

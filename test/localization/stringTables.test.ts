@@ -6,7 +6,7 @@ const CHINESE_LANGUAGES = ['zh-Hans', 'zh-Hant'] as const;
 const SAMPLE_ARGUMENT = 7;
 
 /** Names that Chinese text writes in Latin letters too. */
-const UNTRANSLATED_TERMS = /\b(AI|API|URL|HTTPS|ZIP|Rime|UTF|Emoji)\b/g;
+const UNTRANSLATED_TERMS = /\b(AI|API|URL|HTTPS|ZIP|Rime|UTF|Emoji|En)\b/g;
 
 /** Characters that OpenCC never leaves unchanged in Traditional text. */
 const SIMPLIFIED_CHARACTERS = new Set(

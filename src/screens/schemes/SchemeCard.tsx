@@ -5,6 +5,7 @@ import { Row } from '../../components/Row';
 import { Switch } from '../../components/Switch';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useStrings } from '../../hooks/useStrings';
+import { panelStrings } from '../../localization/panelStrings';
 import { getSchemeName } from '../../localization/schemeNameStrings';
 import { schemesStrings } from '../../localization/schemesStrings';
 import type { Scheme } from '../../storage/models';
@@ -13,24 +14,21 @@ import { getSchemeType, type SchemeType } from './schemeCapabilities';
 import { useSchemeUpdate } from './useSchemeUpdate';
 
 interface SchemeAppearance extends TileAppearance {
-  traditionalGlyph?: string;
   /** The keys that type 你好. */
   sampleKeys?: string;
 }
 
 const APPEARANCES: Record<SchemeType, SchemeAppearance> = {
-  pinyin: { glyph: '拼', accent: 'blue', sampleKeys: 'nihao' },
-  t9: { glyph: '九', accent: 'cyan', sampleKeys: '64426' },
+  pinyin: { accent: 'blue', sampleKeys: 'nihao' },
+  t9: { accent: 'cyan', sampleKeys: '64426' },
   doublePinyin: {
-    glyph: '双',
-    traditionalGlyph: '雙',
     accent: 'violet',
     sampleKeys: 'nihk',
   },
-  wubi86: { glyph: '五', accent: 'amber', sampleKeys: 'wqvb' },
-  wubiPinyin: { glyph: '混', accent: 'pink', sampleKeys: 'wqvb / nihao' },
-  english: { glyph: 'En', accent: 'green' },
-  chord: { glyph: '并', traditionalGlyph: '並', accent: 'violet' },
+  wubi86: { accent: 'amber', sampleKeys: 'wqvb' },
+  wubiPinyin: { accent: 'pink', sampleKeys: 'wqvb / nihao' },
+  english: { accent: 'green' },
+  chord: { accent: 'violet' },
   phonetic: { icon: 'cube-outline', accent: 'cyan' },
   table: { icon: 'grid-outline', accent: 'amber' },
 };
@@ -43,10 +41,11 @@ interface SchemeCardProps {
 export function SchemeCard({ scheme, onPress }: SchemeCardProps) {
   const { language } = useEnvironment();
   const strings = useStrings(schemesStrings);
+  const { schemeGlyphs } = useStrings(panelStrings);
   const updateScheme = useSchemeUpdate(scheme);
   const name = getSchemeName(scheme, language);
   const type = getSchemeType(scheme);
-  const { sampleKeys, traditionalGlyph, ...tile } = APPEARANCES[type];
+  const { sampleKeys, ...tile } = APPEARANCES[type];
   const entryCount = scheme.importDetails?.entryCount;
   const captionParts = [
     strings.types[type],
@@ -57,7 +56,9 @@ export function SchemeCard({ scheme, onPress }: SchemeCardProps) {
     <Card isPadded={false} style={styles.card}>
       <Row
         {...tile}
-        glyph={(language === 'zh-Hant' && traditionalGlyph) || tile.glyph}
+        glyph={
+          scheme.kind === 'imported' ? undefined : schemeGlyphs[scheme.kind]
+        }
         title={name}
         titleLineCount={2}
         badge={strings.sources[scheme.source]}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
 import { useConfirmation } from '../../components/ConfirmationProvider';
 import { KeyboardPreview } from '../../components/KeyboardPreview';
 import { PushedScreen } from '../../components/PushedScreen';
@@ -73,7 +72,7 @@ function SchemeLinks({ scheme }: { scheme: Scheme }) {
   );
 }
 
-function DeleteSchemeButton({ scheme }: { scheme: Scheme }) {
+function DeleteSchemeRow({ scheme }: { scheme: Scheme }) {
   const navigation = useNavigation();
   const strings = useStrings(schemesStrings);
   const common = useStrings(commonStrings);
@@ -100,12 +99,14 @@ function DeleteSchemeButton({ scheme }: { scheme: Scheme }) {
   };
 
   return (
-    <Button
-      variant="destructive"
-      icon="trash-outline"
-      label={strings.deleteScheme}
-      onPress={handlePress}
-    />
+    <RowGroup>
+      <Row
+        isDestructive
+        icon="trash-outline"
+        title={strings.deleteScheme}
+        onPress={handlePress}
+      />
+    </RowGroup>
   );
 }
 
@@ -124,7 +125,7 @@ export function SchemeDetailScreen({ route }: ScreenProps<'SchemeDetail'>) {
       <SchemeCard scheme={scheme} />
       <SchemeLinks scheme={scheme} />
       <SchemeTypingOptions scheme={scheme} />
-      {scheme.source === 'imported' && <DeleteSchemeButton scheme={scheme} />}
+      {scheme.source === 'imported' && <DeleteSchemeRow scheme={scheme} />}
     </PushedScreen>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useStrings } from '../../../hooks/useStrings';
+import { componentStrings } from '../../../localization/componentStrings';
 import { layoutEditorStrings } from '../../../localization/layoutEditorStrings';
 import {
   KEY_LENGTH_LIMITS,
@@ -30,6 +31,7 @@ export function KeySheet({
   onClose,
 }: KeySheetProps) {
   const strings = useStrings(layoutEditorStrings);
+  const { requiredField } = useStrings(componentStrings);
   const {
     control,
     formState: { isDirty, isSubmitted, dirtyFields },
@@ -42,7 +44,7 @@ export function KeySheet({
 
   const formatError = (name: keyof KeyContent, code: string) => {
     const messages: Record<string, string> = {
-      required: strings.required,
+      required: requiredField,
       tooLong: strings.tooLong(KEY_LENGTH_LIMITS[name]),
       lineBreak: strings.lineBreak,
     };

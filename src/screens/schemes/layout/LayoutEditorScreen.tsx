@@ -5,6 +5,8 @@ import { Footnote } from '../../../components/Footnote';
 import { KeyboardPreview } from '../../../components/KeyboardPreview';
 import { Notice } from '../../../components/Notice';
 import { PushedScreen } from '../../../components/PushedScreen';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
 import { useToast } from '../../../components/ToastProvider';
 import { useStorageWrite, useStoredData } from '../../../hooks/useStoredData';
 import { useStrings } from '../../../hooks/useStrings';
@@ -119,12 +121,14 @@ export function LayoutEditorScreen({ route }: ScreenProps<'LayoutEditor'>) {
       />
       <Footnote>{strings.instruction(layouts[layoutId])}</Footnote>
       {customKeys.length + savedKeys.length > 0 && (
-        <Button
-          variant="destructive"
-          icon="refresh"
-          label={strings.reset}
-          onPress={resetLayout}
-        />
+        <RowGroup>
+          <Row
+            isDestructive
+            icon="refresh"
+            title={strings.reset}
+            onPress={resetLayout}
+          />
+        </RowGroup>
       )}
       {selection && (
         <KeySheet
