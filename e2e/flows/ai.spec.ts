@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { componentStrings } from '../../src/localization/componentStrings';
 import {
   draftThreeBlocks,
   getControl,
@@ -53,7 +54,7 @@ test('another host needs its own key and consent', async ({ phone, page }) => {
   await getInput(page, 'Base URL').fill('https://other.example/v1');
   await phone.hideKeyboard();
   await pressButtons(page, 'Save and test');
-  await expect(page.getByText('Fill this in.')).toBeVisible();
+  await expect(page.getByText(componentStrings.en.requiredField)).toBeVisible();
 
   await getInput(page, 'API key').fill('other-key');
   await phone.hideKeyboard();

@@ -63,7 +63,6 @@ export const aiStrings = defineStrings({
     deletePresetTitle: (name: string) => `Delete “${name}”?`,
     deletePresetMessage: 'It also leaves the shortcut bar.',
     fieldErrors: {
-      required: 'Fill this in.',
       tooLong: 'This is too long.',
       notHttps: 'The address must start with https://.',
       invalidUrl:
@@ -128,7 +127,6 @@ export const aiStrings = defineStrings({
     deletePresetTitle: name => `删除“${name}”？`,
     deletePresetMessage: '它也会从快捷栏中移除。',
     fieldErrors: {
-      required: '请填写此项。',
       tooLong: '内容过长。',
       notHttps: '地址必须以 https:// 开头。',
       invalidUrl:
@@ -143,10 +141,10 @@ export const aiStrings = defineStrings({
     emptyMessage:
       '使用任何提供 Chat Completions API 的服務，在緩衝區潤飾或改寫草稿。推敲不附帶訂閱或金鑰。',
     addProvider: '新增服務商',
-    privacyNote: '只有在你執行預設時，才會傳送選取的文字和預設指令。',
+    privacyNote: '只有在你執行預設指令時，才會傳送該指令和選取的文字。',
     fullAccessTitle: '完整取用權限未開啟',
     fullAccessMessage:
-      '沒有它，鍵盤無法連線到服務商，AI 預設和測試暫時無法使用。',
+      '沒有它，鍵盤無法連線到服務商，AI 預設指令和測試暫時無法使用。',
     fullAccessAction: '如何開啟',
     allowed: '已允許傳送',
     notAllowed: '尚未允許傳送',
@@ -161,7 +159,7 @@ export const aiStrings = defineStrings({
     testPassedDetail: '位址、模型和金鑰都可以使用。',
     consentTitle: '允許傳送給這個服務商嗎？',
     consentPoints: {
-      presets: '執行預設時，傳送預設指令和你選取的文字。',
+      presets: '執行預設指令時，傳送該指令和你選取的文字。',
       test: '測試只會傳送「ping」一個字。',
       key: '每次請求都會附上你的 API 金鑰。服務商依其自己的條款處理收到的內容。',
       privacy: '其他輸入內容不會離開這支手機。你可以隨時撤銷授權。',
@@ -181,20 +179,19 @@ export const aiStrings = defineStrings({
     providerSaveFailed: '無法儲存服務商，原有設定沒有變動。',
     deleteProvider: '刪除服務商',
     deleteProviderTitle: '要刪除這個服務商嗎？',
-    deleteProviderMessage: 'API 金鑰也會從這支手機上刪除，預設會保留。',
+    deleteProviderMessage: 'API 金鑰也會從這支手機上刪除，預設指令會保留。',
     providerDeleteFailed: '無法刪除服務商，請重試。',
-    presets: '預設',
-    addPreset: '新增預設',
-    newPreset: '新增預設',
-    editPreset: '編輯預設',
+    presets: '預設指令',
+    addPreset: '新增預設指令',
+    newPreset: '新增預設指令',
+    editPreset: '編輯預設指令',
     presetNamePlaceholder: '回覆客戶',
     instruction: '指令',
     instructionHint: '說明要如何處理文字，並要求只回覆結果。',
-    deletePreset: '刪除預設',
+    deletePreset: '刪除預設指令',
     deletePresetTitle: name => `要刪除「${name}」嗎？`,
     deletePresetMessage: '它也會從快捷列中移除。',
     fieldErrors: {
-      required: '請填寫這個欄位。',
       tooLong: '內容過長。',
       notHttps: '位址必須以 https:// 開頭。',
       invalidUrl:

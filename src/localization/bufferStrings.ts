@@ -98,7 +98,7 @@ export const bufferStrings = defineStrings({
     replacesSelection: '上屏會取代輸入框中選取的文字。',
     tools: {
       translate: '翻譯',
-      ai: 'AI 預設',
+      ai: 'AI 預設指令',
       clipboard: '剪貼簿',
       importField: '匯入輸入框',
     },

@@ -96,7 +96,7 @@ export const toolStrings = defineStrings({
       '你的文字沒有變動。可以試試在「設定」中開啟完整取用權限。',
     waitingForProvider: '正在等待服務商回覆…',
     addSettingsHint: hint => `${hint}服務商設定在推敲的「AI」頁。`,
-    noPresets: '還沒有預設',
+    noPresets: '還沒有預設指令',
     noPresetsHint: '請在推敲的「AI」頁新增。',
     consentTitle: '要把這段文字傳給你的服務商嗎？',
     consentDetail: (count, presetName) =>
@@ -109,12 +109,12 @@ export const toolStrings = defineStrings({
     noClipsHint: '複製文字後點「貼上」。鍵盤不會自行讀取剪貼簿。',
     addClipHint: '加入緩衝區。',
     clearClips: '全部清除',
-    clearClipsQuestion: '要刪除全部剪貼簿紀錄嗎？',
+    clearClipsQuestion: '要刪除全部剪貼簿記錄嗎？',
     clearClipsDetail: '刪除後無法復原。',
     clipboardNotices: {
       empty: '剪貼簿中沒有可貼上的文字。',
-      tooLong: '超過 10,000 字，未存入紀錄。',
-      writeFailed: '無法更新紀錄，請重試。',
+      tooLong: '超過 10,000 字，未存入記錄。',
+      writeFailed: '無法更新記錄，請重試。',
     },
   },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { GestureResponderEvent, View, ViewProps } from 'react-native';
+import type { View, ViewProps } from 'react-native';
 import type { CancelTimer } from '../../services/Scheduler';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useFeedback } from '../useFeedback';
@@ -8,6 +8,7 @@ import {
   getTouchPoint,
   measureFrame,
   type Frame,
+  type Point,
 } from './viewFrames';
 
 export const HOLD_DURATION_MS = 1000;
@@ -22,7 +23,9 @@ interface HoldGestureOptions {
 }
 
 interface Press {
+  /** The frame is measured asynchronously, so either of these may arrive first. */
   frame?: Frame;
+  point?: Point;
   cancelTimer: CancelTimer;
 }
 
@@ -57,26 +60,32 @@ export function useHoldGesture(options: HoldGestureOptions) {
     setPressed(false);
   }
 
+  function updatePress(change: Pick<Press, 'frame' | 'point'>) {
+    if (press.current === null) {
+      return;
+    }
+    press.current = { ...press.current, ...change };
+    const { frame, point } = press.current;
+    if (
+      frame &&
+      point &&
+      getDistanceToFrame(point, frame) > SLIDE_OFF_DISTANCE
+    ) {
+      cancelPress();
+    }
+  }
+
   function startPress() {
-    const started: Press = {
+    press.current = {
       cancelTimer: services.scheduler.startTimer(() => {
         cancelPress();
         feedback.playHaptic('success');
         latestOptions.current.onHold();
       }, HOLD_DURATION_MS),
     };
-    press.current = started;
-    measureFrame(viewRef.current, frame => (started.frame = frame));
+    measureFrame(viewRef.current, frame => updatePress({ frame }));
     session.buffer.setTouching(true);
     setPressed(true);
-  }
-
-  function handleMove(event: GestureResponderEvent) {
-    const frame = press.current?.frame;
-    const point = getTouchPoint(event);
-    if (frame && getDistanceToFrame(point, frame) > SLIDE_OFF_DISTANCE) {
-      cancelPress();
-    }
   }
 
   function endTouch() {
@@ -96,7 +105,7 @@ export function useHoldGesture(options: HoldGestureOptions) {
   const responderProps: ViewProps = {
     onStartShouldSetResponder: () => !options.isDisabled,
     onResponderGrant: startPress,
-    onResponderMove: handleMove,
+    onResponderMove: event => updatePress({ point: getTouchPoint(event) }),
     onResponderRelease: handleRelease,
     onResponderTerminate: endTouch,
   };

@@ -12,7 +12,7 @@ import {
 import type { AiProvider } from '../../storage/models';
 import { createTextSchema } from '../../storage/textSchemas';
 
-// An error's message is its key in `aiStrings.fieldErrors`.
+// An error's message is a code that `useFieldErrorFormat` translates.
 
 export const MAX_PROVIDER_NAME_LENGTH = 40;
 const MAX_MODEL_LENGTH = 200;
