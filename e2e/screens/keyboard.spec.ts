@@ -20,7 +20,7 @@ const SCENES: Record<string, (phone: Phone) => Promise<unknown>> = {
   },
   async compositionCaret(phone) {
     await phone.typeKeys('nihaoshijie');
-    await tapControls(phone, 'composition-key-3');
+    await tapControls(phone, 'composition');
   },
   async alternates(phone) {
     await pressKeys(phone, 'u');

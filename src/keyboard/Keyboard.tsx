@@ -85,7 +85,7 @@ function KeyboardStack({ customKeys }: KeyboardProps) {
   const notice = useNotice();
   const isSearching = useMode(mode => mode.searchText !== null);
   const isEditingComposition = useViewState(
-    state => state.isEditingComposition,
+    state => state.isEditingComposition && state.panel === null,
   );
   const height =
     (notice === null ? 0 : NOTICE_HEIGHT) +

@@ -75,7 +75,7 @@ export class ViewController {
     }
     this.endSearch();
     this.runtime.tools?.closePanel();
-    this.state.setState({ panel, isEditingComposition: false });
+    this.state.setState({ panel });
   }
 
   closePanel(): void {

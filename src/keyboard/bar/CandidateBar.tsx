@@ -10,7 +10,7 @@ import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useMode, useSurface } from '../Surface';
 import { usePalette } from '../usePalette';
 import { CandidateStrip } from './CandidateStrip';
-import { CompositionText } from './CompositionText';
+import { CompositionLine } from './CompositionLine';
 
 /** English words are long, and three of them should fit. */
 const ENGLISH_SIZE_REDUCTION = 3;
@@ -53,13 +53,7 @@ export const CandidateBar = memo(function CandidateBarView({
           {strings.noCandidates}
         </KeyboardText>
       )}
-      {isComposing && (
-        <View style={styles.compositionLine}>
-          <View style={styles.compositionClip}>
-            <CompositionText />
-          </View>
-        </View>
-      )}
+      {isComposing && <CompositionLine />}
       {hasCandidates && (
         <View style={[styles.trailing, isComposing && styles.belowComposition]}>
           <View
@@ -89,21 +83,6 @@ export const CandidateBar = memo(function CandidateBarView({
 });
 
 const styles = StyleSheet.create({
-  compositionLine: {
-    position: 'absolute',
-    top: 1,
-    left: 14,
-    right: 14,
-    flexDirection: 'row',
-    pointerEvents: 'box-none',
-  },
-  // A composition wider than the bar shows its end.
-  compositionClip: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-  },
   emptyText: { position: 'absolute', left: 14, right: 14, bottom: 8 },
   trailing: { flexDirection: 'row', alignItems: 'center' },
   belowComposition: { top: 7 },

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { barStrings } from '../../localization/barStrings';
 import type { CandidateItem } from '../../session/sessionState';
@@ -11,15 +12,20 @@ import { estimateTextWidth } from '../layout/textMetrics';
 import { useSurface } from '../Surface';
 import { usePalette } from '../usePalette';
 
+const MIN_TEXT_SIZE = 14;
 const COMMENT_SIZE = 11;
 const COMMENT_GAP = 3;
 const HORIZONTAL_PADDING = 10;
 
-interface CandidateButtonProps extends CandidateItem {
+interface CandidateLabelProps {
   index: number;
   size: number;
-  /** Null unless the candidate is highlighted. */
-  highlightColor: string | null;
+  /** A wider text gets a smaller size. */
+  fittingWidth: number;
+}
+
+interface CandidateButtonProps extends CandidateLabelProps {
+  highlightColor: string;
   style: StyleProp<ViewStyle>;
 }
 
@@ -35,19 +41,67 @@ export function estimateCandidateWidth(
   );
 }
 
-export const CandidateButton = memo(function CandidateButtonView({
+/** Subscribes to its own text, so that a key re-renders one text view for each candidate and nothing around it. */
+function CandidateLabel({
   index,
-  text,
-  comment,
-  isLearned,
   size,
+  fittingWidth,
+  color,
+}: CandidateLabelProps & { color: string }) {
+  const { composition } = useKeyboardRuntime().session;
+  const palette = usePalette();
+  const text = useStore(
+    composition,
+    state => state.candidates[index]?.text ?? '',
+  );
+  const comment = useStore(
+    composition,
+    state => state.candidates[index]?.comment ?? '',
+  );
+  const fittingSize = Math.floor(
+    (fittingWidth - 2 * HORIZONTAL_PADDING) / estimateTextWidth(text, 1),
+  );
+  return (
+    <>
+      <KeyboardText
+        size={Math.max(MIN_TEXT_SIZE, Math.min(size, fittingSize))}
+        color={color}
+        style={styles.text}
+      >
+        {text}
+      </KeyboardText>
+      {comment !== '' && (
+        <KeyboardText
+          size={COMMENT_SIZE}
+          color={palette.secondaryText}
+          style={styles.comment}
+        >
+          {comment}
+        </KeyboardText>
+      )}
+    </>
+  );
+}
+
+/** Its accessibility label is its text. */
+export const CandidateButton = memo(function CandidateButtonView({
   highlightColor,
   style,
+  ...labelProps
 }: CandidateButtonProps) {
+  const { index } = labelProps;
   const { session } = useKeyboardRuntime();
   const { view } = useSurface();
   const palette = usePalette();
   const strings = useStrings(barStrings);
+  const isHighlighted = useStore(
+    session.composition,
+    state => state.highlightedIndex === index,
+  );
+  const isLearned = useStore(
+    session.composition,
+    state => state.candidates[index]?.isLearned,
+  );
 
   function selectCandidate() {
     if (index > 0 && session.mode.getState().isComposing) {
@@ -59,8 +113,7 @@ export const CandidateButton = memo(function CandidateButtonView({
   return (
     <RolloverPressable
       testID={`candidate-${index}`}
-      aria-label={`${text} ${comment}`.trim()}
-      aria-selected={highlightColor !== null}
+      aria-selected={isHighlighted}
       onPress={selectCandidate}
       longPress={
         isLearned
@@ -72,25 +125,13 @@ export const CandidateButton = memo(function CandidateButtonView({
       <View
         style={[
           styles.face,
-          highlightColor !== null && { backgroundColor: highlightColor },
+          isHighlighted && { backgroundColor: highlightColor },
         ]}
       >
-        <KeyboardText
-          size={size}
-          color={highlightColor === null ? palette.text : palette.accentText}
-          style={styles.text}
-        >
-          {text}
-        </KeyboardText>
-        {comment !== '' && (
-          <KeyboardText
-            size={COMMENT_SIZE}
-            color={palette.secondaryText}
-            style={styles.comment}
-          >
-            {comment}
-          </KeyboardText>
-        )}
+        <CandidateLabel
+          {...labelProps}
+          color={isHighlighted ? palette.accentText : palette.text}
+        />
       </View>
     </RolloverPressable>
   );

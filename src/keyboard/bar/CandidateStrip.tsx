@@ -1,17 +1,11 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ComponentRef,
-} from 'react';
+import { memo, useEffect, useRef, type ComponentRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { useStore, useStoreState } from '../../hooks/useStore';
+import { useStore } from '../../hooks/useStore';
 import type { CandidateItem } from '../../session/sessionState';
 import { MIN_TARGET_SIZE } from '../../styles/keyboardMetrics';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
@@ -21,86 +15,96 @@ import { CandidateButton, estimateCandidateWidth } from './CandidateButton';
 const PAGE_SIZE = 20;
 /** Further candidates are in the panel, whose list is virtualised. */
 const MAX_CANDIDATE_COUNT = 100;
-const MIN_TEXT_SIZE = 14;
+const ROW_PADDING = 4;
 
-/** The estimated left edge of each candidate. */
-function listOffsets(
+function estimateRowWidth(
   candidates: readonly CandidateItem[],
-  size: number,
-): number[] {
-  let right = 0;
-  return candidates.slice(0, MAX_CANDIDATE_COUNT).map(candidate => {
-    const left = right;
-    right += estimateCandidateWidth(candidate, size);
-    return left;
-  });
+  textSize: number,
+): number {
+  return candidates.reduce(
+    (width, candidate) => width + estimateCandidateWidth(candidate, textSize),
+    0,
+  );
 }
 
-/** Mounts only the candidates in view until the user scrolls, since each key replaces them all. */
-export function CandidateStrip({ textSize }: { textSize: number }) {
+export const CandidateStrip = memo(function CandidateStripView({
+  textSize,
+}: {
+  textSize: number;
+}) {
   const { session, services } = useKeyboardRuntime();
+  const { composition } = session;
   const palette = usePalette();
-  const width = useStore(services.host, state => state.width);
-  const {
-    candidates,
-    hasMoreCandidates,
-    highlightedIndex,
-    candidateKind,
-    keyLabels,
-  } = useStoreState(session.composition);
+  const width =
+    useStore(services.host, state => state.width) -
+    MIN_TARGET_SIZE -
+    ROW_PADDING;
+  const candidateCount = useStore(composition, state =>
+    Math.min(state.candidates.length, MAX_CANDIDATE_COUNT),
+  );
+  const isConversion = useStore(
+    composition,
+    state => state.candidateKind === 'conversion',
+  );
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollX = useRef(0);
-  // A conversion's list grows while it is scrolled; its key labels identify it.
-  const list = candidateKind === 'conversion' ? keyLabels : candidates;
-  const [scrolledList, setScrolledList] = useState<unknown>(null);
-  const offsets = listOffsets(candidates, textSize);
-  const highlightX =
-    highlightedIndex > 0
-      ? Math.max(0, (offsets[highlightedIndex] ?? 0) - width / 3)
-      : 0;
+  // A row that is not full cannot scroll, so scrolling would never load the rest.
+  const unfilledCandidates = useStore(
+    composition,
+    ({ candidates, hasMoreCandidates }) =>
+      hasMoreCandidates && estimateRowWidth(candidates, textSize) <= width
+        ? candidates
+        : null,
+  );
 
   useEffect(() => {
-    if (scrollX.current !== highlightX) {
-      scrollRef.current?.scrollTo({ x: highlightX, animated: false });
-    }
-  }, [list, highlightX]);
-
-  // A row that is not full cannot scroll, so scrolling would never load the rest.
-  const hasFreeSpace =
-    hasMoreCandidates &&
-    (offsets[offsets.length - 1] ?? 0) + 2 * MIN_TARGET_SIZE < width;
-  useLayoutEffect(() => {
-    if (hasFreeSpace) {
+    if (unfilledCandidates !== null) {
       session.loadCandidates(Math.ceil(width / MIN_TARGET_SIZE) + 1);
     }
-  }, [session, hasFreeSpace, width, list]);
+  }, [session, unfilledCandidates, width]);
+
+  useEffect(() => {
+    let previous = composition.getState();
+    return composition.subscribe(() => {
+      const state = composition.getState();
+      const { candidates, keyLabels, highlightedIndex } = state;
+      // A conversion's list grows as it is scrolled; its key labels identify it.
+      const isSameList =
+        state.candidateKind === 'conversion'
+          ? keyLabels === previous.keyLabels
+          : candidates === previous.candidates;
+      if (!isSameList || highlightedIndex !== previous.highlightedIndex) {
+        const x = Math.max(
+          0,
+          estimateRowWidth(
+            candidates.slice(0, Math.max(highlightedIndex, 0)),
+            textSize,
+          ) -
+            width / 3,
+        );
+        if (x !== scrollX.current) {
+          scrollRef.current?.scrollTo({ x, animated: false });
+          scrollX.current = x;
+        }
+      }
+      previous = state;
+    });
+  }, [composition, textSize, width]);
 
   function handleScroll({
     nativeEvent: { contentOffset, contentSize },
   }: NativeSyntheticEvent<NativeScrollEvent>) {
     scrollX.current = contentOffset.x;
-    if (contentOffset.x > 0) {
-      setScrolledList(list);
-      if (contentOffset.x + 2 * width > contentSize.width) {
-        session.loadCandidates(
-          Math.min(candidates.length + PAGE_SIZE, MAX_CANDIDATE_COUNT),
-        );
-      }
+    if (
+      contentOffset.x > 0 &&
+      contentOffset.x + 2 * width > contentSize.width
+    ) {
+      session.loadCandidates(
+        Math.min(candidateCount + PAGE_SIZE, MAX_CANDIDATE_COUNT),
+      );
     }
   }
 
-  function getTextSize(candidate: CandidateItem): number {
-    const fittingSize =
-      (textSize * (width - MIN_TARGET_SIZE - 12)) /
-      estimateCandidateWidth(candidate, textSize);
-    return Math.max(MIN_TEXT_SIZE, Math.min(textSize, Math.floor(fittingSize)));
-  }
-
-  const mountedCount =
-    scrolledList === list
-      ? offsets.length
-      : offsets.filter(offset => offset < highlightX + width + MIN_TARGET_SIZE)
-          .length;
   return (
     <ScrollView
       ref={scrollRef}
@@ -113,27 +117,23 @@ export function CandidateStrip({ textSize }: { textSize: number }) {
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {candidates.slice(0, mountedCount).map((candidate, index) => (
+      {Array.from({ length: candidateCount }, (_, index) => (
         <CandidateButton
           key={index}
-          {...candidate}
           index={index}
-          size={getTextSize(candidate)}
-          highlightColor={index === highlightedIndex ? palette.key : null}
-          style={
-            candidateKind === 'conversion'
-              ? styles.underComposition
-              : styles.centered
-          }
+          size={textSize}
+          fittingWidth={width - ROW_PADDING}
+          highlightColor={palette.key}
+          style={isConversion ? styles.underComposition : styles.centered}
         />
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flex: 1 },
-  content: { paddingLeft: 4 },
+  content: { paddingLeft: ROW_PADDING, paddingRight: 12 },
   underComposition: { paddingTop: 17, paddingBottom: 1 },
   centered: { paddingVertical: 8 },
 });

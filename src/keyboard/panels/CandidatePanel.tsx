@@ -29,8 +29,9 @@ export function CandidatePanel() {
   const strings = useStrings(keyStrings);
   const { candidateSize } = useMetrics();
   const width = useStore(services.host, state => state.width);
-  const { candidates, highlightedIndex, keyLabels, spellingChoices } =
-    useStoreState(session.composition);
+  const { candidates, keyLabels, spellingChoices } = useStoreState(
+    session.composition,
+  );
   const listRef = useRef<ComponentRef<typeof FlatList<PackedItem[]>>>(null);
   const hasSpellings = spellingChoices.length > 0;
   const rowWidth =
@@ -65,12 +66,10 @@ export function CandidatePanel() {
         {row.map(({ index, span }) => (
           <CandidateButton
             key={index}
-            {...candidates[index]}
+            fittingWidth={rowWidth}
             index={index}
             size={candidateSize}
-            highlightColor={
-              index === highlightedIndex ? palette.accentTint : null
-            }
+            highlightColor={palette.accentTint}
             style={[
               styles.cell,
               { width: (rowWidth * span) / usedColumnCount },
@@ -88,7 +87,7 @@ export function CandidatePanel() {
         <FlatList
           ref={listRef}
           data={rows}
-          extraData={highlightedIndex}
+
           renderItem={({ item, index }) =>
             renderRow(item, index === rows.length - 1)
           }

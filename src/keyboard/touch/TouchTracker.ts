@@ -25,6 +25,9 @@ const IMMEDIATE_KEY_TYPES: readonly KeyType[] = [
 /** These are covered by controls of their own. */
 const COVERED_KEY_TYPES: readonly KeyType[] = ['globe', 'spellings'];
 
+/** A tapped key and its preview stay this long, so that a very short tap is visible and the candidates are drawn first. */
+const RELEASE_DISPLAY_DELAY_MS = 50;
+
 const NO_KEYS: TouchLayout = { keys: [], width: 0, acceptsChords: false };
 
 interface TouchState {
@@ -47,6 +50,7 @@ export class TouchTracker {
   private readonly heldKeys = new Map<number, PositionedKey>();
   private readonly chord: ChordTouches;
   private shiftTouchId: number | null = null;
+  private cancelPublish: CancelTimer | null = null;
   private cancelRepeat: CancelTimer | null = null;
 
   constructor(private readonly dependencies: TouchDependencies) {
@@ -102,8 +106,18 @@ export class TouchTracker {
       this.shiftTouchId = null;
     }
     this.heldKeys.delete(id);
-    this.finishKeyTouches(this.findTouchIndex(id) + 1);
-    this.publishState();
+    const index = this.findTouchIndex(id);
+    const isTap = this.pendingTouches[index]?.phase === 'tap';
+    this.finishKeyTouches(index + 1);
+    if (isTap) {
+      this.cancelPublish?.();
+      this.cancelPublish = this.dependencies.scheduler.startTimer(
+        () => this.publishState(),
+        RELEASE_DISPLAY_DELAY_MS,
+      );
+    } else {
+      this.publishState();
+    }
   }
 
   /** Acts on every finger as if it had lifted where it is. */
@@ -239,6 +253,7 @@ export class TouchTracker {
   }
 
   private publishState(): void {
+    this.cancelPublish?.();
     this.state.setState(this.computeState());
   }
 }

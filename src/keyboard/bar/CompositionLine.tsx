@@ -1,0 +1,111 @@
+import { memo, useRef, type ComponentRef } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
+import { useStore } from '../../hooks/useStore';
+import { useStrings } from '../../hooks/useStrings';
+import { barStrings } from '../../localization/barStrings';
+import type { CompositionState } from '../../session/sessionState';
+import { KeyboardText } from '../components/KeyboardText';
+import { useKeyboardRuntime } from '../KeyboardRuntime';
+import { estimateTextWidth } from '../layout/textMetrics';
+import { useSurface } from '../Surface';
+import { usePalette } from '../usePalette';
+
+/** The key boundary nearest to `widthRatio` of the line. */
+function findCaretIndex(
+  { selectedText, keyLabels }: CompositionState,
+  widthRatio: number,
+): number {
+  const targetX =
+    widthRatio * estimateTextWidth(selectedText + keyLabels.join(''), 1);
+  let left = estimateTextWidth(selectedText, 1);
+  const index = keyLabels.findIndex(label => {
+    const width = estimateTextWidth(label, 1);
+    left += width;
+    return targetX < left - width / 2;
+  });
+  return index < 0 ? keyLabels.length : index;
+}
+
+function CompositionText() {
+  const { composition } = useKeyboardRuntime().session;
+  const palette = usePalette();
+  const selectedText = useStore(composition, state => state.selectedText);
+  const keys = useStore(composition, state => state.keyLabels.join(''));
+  return (
+    <KeyboardText
+      size={12}
+      color={palette.secondaryText}
+      numberOfLines={1}
+      style={styles.text}
+    >
+      {selectedText === '' ? (
+        keys
+      ) : (
+        <>
+          <KeyboardText size={12} color={palette.accentText}>
+            {selectedText}
+          </KeyboardText>
+          {keys}
+        </>
+      )}
+    </KeyboardText>
+  );
+}
+
+/** The keys typed so far, above the candidates. A tap puts the caret there and opens the enlarged editor. */
+export const CompositionLine = memo(function CompositionLineView() {
+  const { composition } = useKeyboardRuntime().session;
+  const { view } = useSurface();
+  const strings = useStrings(barStrings);
+  const lineRef = useRef<ComponentRef<typeof View>>(null);
+
+  function handlePress({ nativeEvent: { pageX } }: GestureResponderEvent) {
+    lineRef.current?.measure((_x, _y, width, _height, left) =>
+      view.editComposition(
+        findCaretIndex(composition.getState(), (pageX - left) / width),
+      ),
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.clip}>
+        <Pressable
+          ref={lineRef}
+          testID="composition"
+          role="button"
+          accessibilityHint={strings.editComposition}
+          onPress={handlePress}
+        >
+          <CompositionText />
+        </Pressable>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    top: 1,
+    left: 14,
+    right: 14,
+    height: 16,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  // A composition wider than the bar shows its end.
+  clip: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
+  text: { lineHeight: 16 },
+});
