@@ -1,3 +1,4 @@
+import { componentStrings } from './componentStrings';
 import { defineStrings } from './defineStrings';
 
 /** The screens of user phrases and learned words. */
@@ -8,7 +9,7 @@ export const userWordStrings = defineStrings({
     noMatchesMessage: 'Try part of the text, or the first letters of its code.',
     code: 'Code',
     errors: {
-      required: 'Fill in this field.',
+      required: componentStrings.en.requiredField,
       tooLong: 'This is too long. Shorten it.',
       lineBreak:
         'Use one line without tabs. A line break could send your message.',
@@ -67,7 +68,7 @@ export const userWordStrings = defineStrings({
     noMatchesMessage: '试试其中几个字，或编码的前几个字母。',
     code: '编码',
     errors: {
-      required: '请填写此项。',
+      required: componentStrings['zh-Hans'].requiredField,
       tooLong: '内容太长，请缩短。',
       lineBreak: '请写成一行且不含制表符，换行可能会直接发出消息。',
       notLetters: '只能使用字母 a 到 z。',
@@ -118,7 +119,7 @@ export const userWordStrings = defineStrings({
     noMatchesMessage: '試試其中幾個字，或編碼的前幾個字母。',
     code: '編碼',
     errors: {
-      required: '請填寫此欄位。',
+      required: componentStrings['zh-Hant'].requiredField,
       tooLong: '內容太長，請縮短。',
       lineBreak: '請寫成一行且不含定位字元，換行可能會直接送出訊息。',
       notLetters: '只能使用字母 a 到 z。',

@@ -79,12 +79,12 @@ export function StatsScreen() {
               value={strings.dayCount(summary.streakDayCount)}
             />
           </View>
+          <SchemeShares shares={summary.schemeShares} />
           <Button
             label={strings.createCard}
             icon="image-outline"
             onPress={() => navigation.navigate('StatsCard')}
           />
-          <SchemeShares shares={summary.schemeShares} />
         </>
       ) : (
         <EmptyState

@@ -18,7 +18,7 @@ export function BackupScreen() {
   const sections = [
     {
       operation: 'export',
-      tile: <IconTile icon="archive-outline" accent="blue" />,
+      tile: <IconTile icon="archive-outline" accent="green" />,
       title: strings.exportTitle,
       message: strings.exportMessage,
       button: {
@@ -29,7 +29,7 @@ export function BackupScreen() {
     },
     {
       operation: 'restore',
-      tile: <IconTile icon="refresh-outline" accent="green" />,
+      tile: <IconTile icon="refresh-outline" accent="blue" />,
       title: strings.restoreTitle,
       message: strings.restoreMessage,
       button: {

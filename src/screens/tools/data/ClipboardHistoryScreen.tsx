@@ -135,7 +135,7 @@ export function ClipboardHistoryScreen() {
         ListEmptyComponent={
           <EmptyState
             icon="clipboard-outline"
-            accent="cyan"
+            accent="amber"
             title={strings.emptyTitle}
             message={strings.emptyMessage[platform]}
           />

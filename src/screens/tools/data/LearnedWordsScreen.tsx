@@ -115,7 +115,7 @@ export function LearnedWordsScreen() {
       <FullAccessNotice message={strings.waitingForFullAccess} />
       <View style={styles.summary}>
         <AppText variant="label" tone="secondary" style={styles.count}>
-          {strings.wordCount(wordCount)}
+          {wordCount > 0 && strings.wordCount(wordCount)}
         </AppText>
         <Button
           label={strings.clearAll}
@@ -165,6 +165,10 @@ export function LearnedWordsScreen() {
               accent="violet"
               title={strings.noWordsTitle}
               message={strings.noWordsMessage}
+              action={{
+                label: strings.addWord,
+                onPress: () => openSheet(null),
+              }}
             />
           )
         }

@@ -60,7 +60,7 @@ export function UserPhrasesScreen() {
   ) : (
     <EmptyState
       icon="chatbox-ellipses-outline"
-      accent="green"
+      accent="blue"
       title={strings.noPhrasesTitle}
       message={strings.noPhrasesMessage}
       action={{ label: strings.addPhrase, onPress: addPhrase }}
