@@ -19,6 +19,8 @@ export function connectFocus(textProxy: DomTextProxy): void {
     synchronize();
   });
   document.addEventListener('selectionchange', synchronize);
+  // An edit fires `select`, on which react-native-web would end every touch that is still down.
+  window.addEventListener('select', event => event.stopPropagation(), true);
   setInterval(synchronize, FIELD_POLL_INTERVAL_MS);
 
   document.addEventListener(
