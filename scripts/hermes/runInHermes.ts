@@ -33,6 +33,8 @@ function compileEntry(entryPath: string): string {
     },
     bundle: true,
     write: false,
+    platform: 'neutral',
+    format: 'iife',
     mainFields: ['react-native', 'module', 'main'],
     conditions: ['react-native'],
     // Turns class fields into plain assignments, as the phone's Babel preset does.

@@ -1,6 +1,5 @@
 import type { EnglishInput } from '../engine/english/EnglishInput';
 import type { TouchOffset } from '../engine/InputEngine';
-import type { FieldTraits } from '../services/TextProxy';
 import { EMPTY_COMPOSITION, type CompositionState } from './sessionState';
 import type { TypingMode } from './TypingMode';
 import type { TypingOutput } from './TypingOutput';
@@ -13,13 +12,12 @@ export class EnglishTyping implements TypingMode {
   constructor(
     private readonly input: EnglishInput,
     private readonly output: TypingOutput,
-    private readonly correctsTypos: boolean,
   ) {}
 
   typeCharacter(character: string, touchOffset: TouchOffset | null): void {
     this.input.typeCharacter(
       this.output,
-      this.getTraits(),
+      this.output.getTraits(),
       character,
       touchOffset ?? undefined,
     );
@@ -27,11 +25,11 @@ export class EnglishTyping implements TypingMode {
   }
 
   deleteBackward(): void {
-    this.input.deleteBackward(this.output, this.getTraits());
+    this.input.deleteBackward(this.output, this.output.getTraits());
   }
 
   selectCandidate(index: number): void {
-    this.input.selectSuggestion(this.output, this.getTraits(), index);
+    this.input.selectSuggestion(this.output, this.output.getTraits(), index);
   }
 
   forgetCandidate(index: number): void {
@@ -39,7 +37,7 @@ export class EnglishTyping implements TypingMode {
   }
 
   finishWord(): void {
-    this.input.finishWord(this.output, this.getTraits());
+    this.input.finishWord(this.output, this.output.getTraits());
   }
 
   resetContext(): void {
@@ -48,7 +46,7 @@ export class EnglishTyping implements TypingMode {
   }
 
   shouldCapitalize(): boolean {
-    return this.input.shouldCapitalize(this.output, this.getTraits());
+    return this.input.shouldCapitalize(this.output, this.output.getTraits());
   }
 
   getState(): CompositionState {
@@ -57,21 +55,13 @@ export class EnglishTyping implements TypingMode {
     }
     const { kind, candidates, correctionIndex } = this.input.getSuggestions(
       this.output,
-      this.getTraits(),
+      this.output.getTraits(),
     );
     return {
       ...EMPTY_COMPOSITION,
       candidateKind: kind,
       candidates,
       highlightedIndex: correctionIndex,
-    };
-  }
-
-  private getTraits(): FieldTraits {
-    const traits = this.output.getTraits();
-    return {
-      ...traits,
-      allowsCorrection: traits.allowsCorrection && this.correctsTypos,
     };
   }
 }

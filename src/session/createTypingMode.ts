@@ -42,9 +42,8 @@ export function createTypingMode(
   };
   if (scheme.kind === 'english') {
     return new EnglishTyping(
-      new EnglishInput(sources),
+      new EnglishInput({ ...sources, correctsTypos: scheme.correctsTypos }),
       output,
-      scheme.correctsTypos,
     );
   }
   const settings = storage.settings.getState();
