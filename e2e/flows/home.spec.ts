@@ -183,7 +183,7 @@ test('the try-it field stays above the keyboard on a small phone', async ({
     hasFullAccess: false,
   });
 
-  await page.getByLabel('Try typing here').tap();
+  await page.getByLabel('Try typing here').focus();
 
   await expect(phone.keyboard).toBeVisible();
   await expect(page.getByLabel('Try typing here')).toBeInViewport({ ratio: 1 });

@@ -6,6 +6,7 @@ import { componentStrings } from '../../src/localization/componentStrings';
 import { homeStrings } from '../../src/localization/homeStrings';
 import { layoutEditorStrings } from '../../src/localization/layoutEditorStrings';
 import { navigationStrings } from '../../src/localization/navigationStrings';
+import { petStrings } from '../../src/localization/petStrings';
 import { privacyStrings } from '../../src/localization/privacyStrings';
 import { schemeNameStrings } from '../../src/localization/schemeNameStrings';
 import { schemesStrings } from '../../src/localization/schemesStrings';
@@ -130,8 +131,11 @@ async function captureTools({ page, language, open, save, visit }: Tour) {
   await page
     .getByRole('radio', { name: appearanceStrings[language].themes.jade })
     .click();
-  await page.getByRole('radio').last().click();
-  await save('appearance-pets');
+  await page
+    .getByRole('radio', { name: petStrings[language].names.rabbit })
+    .click();
+  await page.getByRole('switch').click();
+  await save('appearance-changed');
   await pressButtons(page, commonStrings[language].back);
   await visit(tools.shortcutBar, 'shortcut-bar');
   await visit(tools.timedInsertion, 'timed-insertion');

@@ -31,7 +31,7 @@ export function EmptyState({
       <AppText tone="secondary" isCentered>
         {message}
       </AppText>
-      {action && <Button {...action} style={styles.spaced} />}
+      {action && <Button {...action} style={[styles.spaced, styles.button]} />}
     </Card>
   );
 }
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: 36,
   },
+  button: { minWidth: 140 },
   spaced: { marginTop: SPACING.sm },
 });

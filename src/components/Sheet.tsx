@@ -29,6 +29,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** VoiceOver skips only the siblings of a modal view, so the flag belongs on the sheet's outermost view. */
+function ModalContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 export function Sheet({
   isOpen,
   title,
@@ -108,6 +117,7 @@ export function Sheet({
       topInset={insets.top + SPACING.sm}
       enablePanDownToClose={!hasUnsavedChanges}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
@@ -117,7 +127,6 @@ export function Sheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={requestClose}
           style={[
@@ -144,6 +153,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,

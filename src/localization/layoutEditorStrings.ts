@@ -28,7 +28,7 @@ export const layoutEditorStrings = defineStrings({
   'zh-Hans': {
     title: '布局编辑',
     instruction: layoutName =>
-      `轻点按键即可修改。改动对所有使用${layoutName}布局的方案生效。`,
+      `轻点按键即可修改，对所有${layoutName}布局的方案生效。`,
     editKey: label => `编辑按键 ${label}`,
     label: '键面文字',
     labelHint: '显示在按键上',

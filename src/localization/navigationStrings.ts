@@ -38,7 +38,7 @@ export const navigationStrings = defineStrings({
       Stats: '统计',
     },
     screenErrorTitle: '此页面未能加载',
-    screenErrorMessage: '你的数据没有受到影响，其他页面仍可正常使用。',
+    screenErrorMessage: '数据未受影响，其他页面仍可使用。',
     storageErrorTitle: '无法打开你的数据',
     storageErrors: {
       damaged:

@@ -10,10 +10,11 @@ const UNCONFIRMED_STATUS: SetupStatus = {
 
 export const setupSlice = createSlice({
   name: 'setup',
-  initialState: { status: UNCONFIRMED_STATUS },
+  initialState: { status: UNCONFIRMED_STATUS, isLoaded: false },
   reducers: {
     setStatus(state, action: PayloadAction<SetupStatus>) {
       state.status = action.payload;
+      state.isLoaded = true;
     },
   },
 });

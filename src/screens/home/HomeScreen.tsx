@@ -10,6 +10,7 @@ import { commonStrings } from '../../localization/commonStrings';
 import { homeStrings } from '../../localization/homeStrings';
 import { privacyStrings } from '../../localization/privacyStrings';
 import { typingGuideStrings } from '../../localization/typingGuideStrings';
+import { useAppSelector } from '../../store/createAppStore';
 import { SPACING } from '../../styles/metrics';
 import { AppIcon } from './AppIcon';
 import { QuickSettings } from './QuickSettings';
@@ -17,13 +18,41 @@ import { SetupCard } from './SetupCard';
 import { TabLinks } from './TabLinks';
 import { TryTypingCard } from './TryTypingCard';
 
-export function HomeScreen() {
+function InformationLinks() {
   const navigation = useNavigation();
   const strings = useStrings(homeStrings);
-  const { appName } = useStrings(commonStrings);
   const guide = useStrings(typingGuideStrings);
   const privacy = useStrings(privacyStrings);
   const about = useStrings(aboutStrings);
+  return (
+    <RowGroup>
+      <Row
+        icon="hand-left-outline"
+        accent="pink"
+        title={guide.title}
+        caption={strings.typingGuideCaption}
+        onPress={() => navigation.navigate('TypingGuide')}
+      />
+      <Row
+        icon="shield-checkmark-outline"
+        accent="green"
+        title={privacy.title}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <Row
+        icon="information-circle-outline"
+        title={about.title}
+        onPress={() => navigation.navigate('About')}
+      />
+    </RowGroup>
+  );
+}
+
+export function HomeScreen() {
+  const strings = useStrings(homeStrings);
+  const { appName } = useStrings(commonStrings);
+  // The set-up card's height depends on the status, so the cards wait for it instead of jumping.
+  const isSetupLoaded = useAppSelector(state => state.setup.isLoaded);
   return (
     <ScreenFrame>
       <View style={styles.brand}>
@@ -37,30 +66,15 @@ export function HomeScreen() {
           </AppText>
         </View>
       </View>
-      <SetupCard />
-      <TryTypingCard />
-      <QuickSettings />
-      <TabLinks />
-      <RowGroup>
-        <Row
-          icon="hand-left-outline"
-          accent="pink"
-          title={guide.title}
-          caption={strings.typingGuideCaption}
-          onPress={() => navigation.navigate('TypingGuide')}
-        />
-        <Row
-          icon="shield-checkmark-outline"
-          accent="green"
-          title={privacy.title}
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <Row
-          icon="information-circle-outline"
-          title={about.title}
-          onPress={() => navigation.navigate('About')}
-        />
-      </RowGroup>
+      {isSetupLoaded && (
+        <>
+          <SetupCard />
+          <TryTypingCard />
+          <QuickSettings />
+          <TabLinks />
+          <InformationLinks />
+        </>
+      )}
     </ScreenFrame>
   );
 }

@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import { KeyboardPreview } from '../../components/KeyboardPreview';
 import { PushedScreen } from '../../components/PushedScreen';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedRow } from '../../components/SegmentedRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSettings, useUpdateSettings } from '../../hooks/useAppState';
-import { useColors } from '../../hooks/useColors';
 import { useStrings } from '../../hooks/useStrings';
 import { PetFigure } from '../../keyboard/pets/PetFigure';
 import { appearanceStrings } from '../../localization/appearanceStrings';
@@ -18,7 +16,6 @@ const HEIGHTS = ['small', 'medium', 'large'] as const;
 const SIDES = ['off', 'left', 'right'] as const;
 
 export function AppearanceScreen() {
-  const colors = useColors();
   const strings = useStrings(appearanceStrings);
   const pets = useStrings(petStrings);
   const settings = useSettings();
@@ -34,6 +31,19 @@ export function AppearanceScreen() {
         selectedId={settings.theme}
         renderPicture={themeId => <ThemeSwatch themeId={themeId} />}
         onSelect={theme => updateSettings({ theme })}
+      />
+      <ChoiceGrid
+        isRound
+        title={strings.pet}
+        caption={strings.petCaption}
+        ids={PET_IDS}
+        names={pets.names}
+        columnCount={4}
+        selectedId={settings.pet}
+        renderPicture={petId => (
+          <PetFigure petId={petId} state="idle" size={52} />
+        )}
+        onSelect={pet => updateSettings({ pet })}
       />
       <RowGroup>
         <SegmentedRow
@@ -63,31 +73,6 @@ export function AppearanceScreen() {
           onValueChange={keySound => updateSettings({ keySound })}
         />
       </RowGroup>
-      <ChoiceGrid
-        isRound
-        title={strings.pet}
-        caption={strings.petCaption}
-        ids={PET_IDS}
-        names={pets.names}
-        columnCount={4}
-        selectedId={settings.pet}
-        renderPicture={petId => (
-          <View style={[styles.pet, { backgroundColor: colors.controlFill }]}>
-            <PetFigure petId={petId} state="idle" size={42} />
-          </View>
-        )}
-        onSelect={pet => updateSettings({ pet })}
-      />
     </PushedScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  pet: {
-    width: 52,
-    height: 52,
-    borderRadius: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
