@@ -11,7 +11,7 @@ async function toggleKeys(page: Page, keys: string) {
 async function addChord(page: Page, keys: string, output: string) {
   await pressButtons(page, 'New chord');
   await toggleKeys(page, keys);
-  await page.getByLabel('Types', { exact: true }).fill(output);
+  await page.getByRole('textbox', { name: 'Output' }).fill(output);
   await pressButtons(page, 'Save');
 }
 
@@ -56,7 +56,7 @@ test('a chord edited to a syllable composes that syllable', async ({
 }) => {
   await addChord(page, 'FI', '飞');
   await page.getByTestId('chord-fi').click();
-  await page.getByLabel('Types', { exact: true }).fill('zhong');
+  await page.getByRole('textbox', { name: 'Output' }).fill('zhong');
   await pressButtons(page, 'Save');
 
   const field = await typeChord(phone, 'f', 'i');
@@ -86,7 +86,7 @@ test('the form explains missing input and conflicts, and saves nothing', async (
   await expect(page.getByText('You already have a chord')).toBeVisible();
   await toggleKeys(page, 'OP');
   await expect(page.getByText('A thumb can only reach two keys')).toBeVisible();
-  await page.getByLabel('Types', { exact: true }).fill('好');
+  await page.getByRole('textbox', { name: 'Output' }).fill('好');
   await pressButtons(page, 'Save');
 
   await expect(page.getByTestId('chord-fiop')).toHaveCount(0);

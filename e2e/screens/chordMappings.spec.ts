@@ -30,9 +30,9 @@ for (const variant of SCREEN_VARIANTS) {
     await save('mappings-empty');
     await page.getByTestId('chord-epw').click();
     await page
-      .getByLabel(strings.output, { exact: true })
+      .getByRole('textbox', { name: strings.output })
       .fill('收到，我马上处理，稍后给您回复。Thanks for waiting!');
-    await page.getByLabel(strings.output, { exact: true }).blur();
+    await page.getByRole('textbox', { name: strings.output }).blur();
     await save('override');
     await toggleKey('Q');
     await save('conflict');

@@ -42,7 +42,7 @@ export const chordStrings = defineStrings({
     keys: 'Keys',
     keysHint:
       'Tap one or two keys for each thumb. Two on one side make a slide.',
-    output: 'Types',
+    output: 'Output',
     outputHint: 'A Pinyin syllable such as hao, or any text.',
     overrideWarning: (syllable: string) =>
       `These keys type “${syllable}” now. Your chord will replace it.`,

@@ -43,7 +43,11 @@ export function GestureChart({ title, gestures }: GestureChartProps) {
         <AppText
           variant="label"
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={[styles.letter, { color: accent.text }]}
+          style={[
+            styles.letter,
+            ',.'.includes(key) && styles.lowPunctuation,
+            { color: accent.text },
+          ]}
         >
           {key.toUpperCase()}
         </AppText>
@@ -97,6 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
   },
   letter: { fontSize: 12, lineHeight: 16 },
+  lowPunctuation: { top: -5, fontSize: 16, fontWeight: '800' },
   stackedSounds: { lineHeight: 15 },
   slides: {
     flexDirection: 'row',
