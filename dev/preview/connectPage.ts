@@ -23,26 +23,30 @@ export function connectFocus(textProxy: DomTextProxy): void {
   window.addEventListener('select', event => event.stopPropagation(), true);
   setInterval(synchronize, FIELD_POLL_INTERVAL_MS);
 
-  document.addEventListener(
-    'mousedown',
-    event => isFieldElement(event.target) || event.preventDefault(),
-    true,
-  );
-  document.addEventListener(
-    'click',
-    event => {
-      const keepsFocus = event
+  // Decided at the press, because the rising keyboard may be under the pointer at the release.
+  let keepsFocus = true;
+  function handlePress(event: MouseEvent): void {
+    const isOnField = isFieldElement(event.target);
+    keepsFocus =
+      isOnField ||
+      event
         .composedPath()
         .some(
           node => node instanceof HTMLElement && 'keepsFocus' in node.dataset,
         );
-      if (!keepsFocus && !isFieldElement(event.target)) {
-        textProxy.focus.getState().field?.blur();
-        synchronize();
-      }
-    },
-    true,
-  );
+    if (!isOnField) {
+      event.preventDefault();
+    }
+  }
+  function handleClick(): void {
+    if (!keepsFocus) {
+      textProxy.focus.getState().field?.blur();
+      synchronize();
+    }
+    keepsFocus = true;
+  }
+  document.addEventListener('mousedown', handlePress, true);
+  document.addEventListener('click', handleClick, true);
 }
 
 /** Derives the keyboard host's state from the controls, the focus and the window. */

@@ -77,11 +77,11 @@ export const backupStrings = defineStrings({
     title: '備份與還原',
     exportTitle: '備份到檔案',
     exportMessage:
-      '把設定、配置、並擊對應、片語、已學詞彙、AI 預設和統計儲存為一個檔案。',
+      '把設定、配置、並擊對應、片語、已學詞彙、AI 預設指令和統計儲存為一個檔案。',
     exportAction: '儲存備份',
     restoreTitle: '從檔案還原',
     restoreMessage:
-      '設定和配置會被取代；片語、並擊對應、已學詞彙、預設和統計會與現有內容合併。',
+      '設定和配置會被取代；片語、並擊對應、已學詞彙、預設指令和統計會與現有內容合併。',
     restoreAction: '選擇備份',
     footnote:
       '備份不包含 API 金鑰、AI 服務商、剪貼簿記錄和匯入的方案。檔案未加密，請妥善保管。',

@@ -28,8 +28,8 @@ body,
     sans-serif;
   -webkit-tap-highlight-color: transparent;
 }
-input,
-textarea {
+/* A phone draws no focus ring. */
+:focus {
   outline: none;
 }
 .phone,
