@@ -14,11 +14,11 @@ type FailureMessages = Record<
 >;
 
 const EN_FORMAT =
-  'Write one entry a line as code<TAB>text<TAB>weight, such as nh<TAB>你好<TAB>90. The weight is optional.';
+  'Write one entry a line as code ⇥ text ⇥ weight, such as nh ⇥ 你好 ⇥ 90. Each ⇥ is a tab, and the weight is optional.';
 const HANS_FORMAT =
-  '请每行写一条，格式为 编码<TAB>词条<TAB>权重，例如 nh<TAB>你好<TAB>90，权重可省略。';
+  '请每行写一条，格式为 编码 ⇥ 词条 ⇥ 权重，例如 nh ⇥ 你好 ⇥ 90。⇥ 表示 Tab 制表符，权重可省略。';
 const HANT_FORMAT =
-  '請每行寫一筆，格式為 編碼<TAB>詞條<TAB>權重，例如 nh<TAB>你好<TAB>90，權重可省略。';
+  '請每行寫一筆，格式為 編碼 ⇥ 詞條 ⇥ 權重，例如 nh ⇥ 你好 ⇥ 90。⇥ 表示 Tab 定位字元，權重可省略。';
 
 export const importFailureStrings = defineStrings<FailureMessages>({
   en: {
@@ -52,11 +52,11 @@ export const importFailureStrings = defineStrings<FailureMessages>({
     unknownSchema: ({ subject }) =>
       `This ZIP file has no schema named ${subject}.`,
     noDictionary: () =>
-      'This schema doesn’t type from a dictionary, and Lua scripts aren’t run.',
+      'This scheme doesn’t type from a dictionary, and Lua scripts aren’t run.',
     chordSchema: () =>
-      'This schema needs chords on a physical keyboard, which aren’t supported.',
+      'This scheme needs chords on a physical keyboard, which aren’t supported.',
     missingFile: ({ subject }) =>
-      `The schema needs ${subject}, which isn’t in the ZIP file. Add it and compress again.`,
+      `The scheme needs ${subject}, which isn’t in the ZIP file. Add it and compress again.`,
     invalidYaml: ({ subject, lineNumber }) =>
       `${subject} has a YAML error at line ${lineNumber}. Check its indentation and quotes.`,
     invalidTableHeader: ({ subject }) =>
@@ -64,15 +64,15 @@ export const importFailureStrings = defineStrings<FailureMessages>({
     configTooComplex: ({ subject }) =>
       `${subject} is too large once its aliases and includes are expanded.`,
     includeCycle: ({ subject }) =>
-      `The schema’s includes form a cycle at ${subject}.`,
+      `The scheme’s includes form a cycle at ${subject}.`,
     invalidRule: ({ subject }) =>
-      `This rule of the schema is invalid or unsupported: ${subject}`,
+      `This rule of the scheme is invalid or unsupported: ${subject}`,
     unsafePattern: ({ subject }) =>
       `This rule has nested or too many quantifiers and could freeze the keyboard: ${subject}`,
     algebraTooLarge: () =>
-      'The schema’s spelling algebra produces too many or too long spellings.',
+      'The scheme’s spelling algebra produces too many or too long spellings.',
     noTypableCode: ({ subject }) =>
-      `No code in the dictionary of ${subject} can be typed with the schema’s alphabet.`,
+      `No code in the dictionary of ${subject} can be typed with the scheme’s alphabet.`,
   },
   'zh-Hans': {
     cancelled: () => '已取消导入。',

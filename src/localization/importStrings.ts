@@ -10,14 +10,14 @@ export const importStrings = defineStrings({
     progress: (percent: number) => `${percent}% · You can leave this tab`,
     awaitingChoice: 'Choose what to import',
     cancelling: 'Cancelling…',
-    chooseTitle: 'Choose schemas',
+    chooseTitle: 'Choose schemes',
     chooseHint:
-      'Each one becomes a scheme. A dictionary that they share is stored once.',
+      'Choose one or more. A dictionary that they share is stored once.',
     showOtherSchemas: (count: number) => `Show ${count} more in this file`,
     importSelected: (count: number) =>
       count === 0
         ? 'Import'
-        : `Import ${formatCount(count, 'schema', 'schemas')}`,
+        : `Import ${formatCount(count, 'scheme', 'schemes')}`,
     imported: (name: string) => `Imported ${name}`,
     importedSeveral: (count: number) => `Imported ${count} schemes`,
     entryCount: (count: number) => formatCount(count, 'entry', 'entries'),

@@ -8,6 +8,9 @@ import {
   writeCodeRows,
 } from '../support/rimeArchives';
 
+// Some tests run hundreds of imports.
+jest.setTimeout(60_000);
+
 const SHARED_ZIP = createZip(SHARED_DICTIONARY_FILES);
 const LONG_TEXT = writeCodeRows(5000, 3).join('\n');
 

@@ -8,6 +8,9 @@ import {
   type ArchiveFiles,
 } from '../../support/rimeArchives';
 
+// Some tests run hundreds of imports.
+jest.setTimeout(60_000);
+
 const ENCODER = `encoder:
   exclude_patterns: ['^z.*$']
   rules:

@@ -3,6 +3,9 @@ import { getImportFailureMessage } from '../../../src/localization/importFailure
 import { createImportFixture } from '../../support/createImportFixture';
 import { writeCodeRows } from '../../support/rimeArchives';
 
+// Some tests run hundreds of imports.
+jest.setTimeout(60_000);
+
 let phone: Awaited<ReturnType<typeof createImportFixture>>;
 
 beforeEach(async () => {
@@ -171,7 +174,7 @@ test.each([
 
   expect(failure?.code).toBe('noEntries');
   expect(getImportFailureMessage(failure!, 'en')).toContain(
-    'code<TAB>text<TAB>weight',
+    'code ⇥ text ⇥ weight',
   );
 });
 

@@ -1,6 +1,4 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Footnote } from '../../../components/Footnote';
 import { LoadingState } from '../../../components/LoadingState';
@@ -10,8 +8,8 @@ import { useStrings } from '../../../hooks/useStrings';
 import type { Lexicon } from '../../../lexicon/Lexicon';
 import { dictionaryStrings } from '../../../localization/dictionaryStrings';
 import { importStrings } from '../../../localization/importStrings';
-import { MIN_TARGET_SIZE, SPACING } from '../../../styles/metrics';
 import { EntryList } from './EntryList';
+import { LetterBar } from './LetterBar';
 import { MAX_MATCH_COUNT, listLetterSections } from './searchLexicon';
 import { useDictionarySearch } from './useDictionarySearch';
 
@@ -33,6 +31,7 @@ export function DictionaryBrowser({
   // Each jump has its own number, so that the same letter leads back to its start.
   const [jump, setJump] = useState({ row: 0, number: 0 });
   const sections = useMemo(() => listLetterSections(lexicon), [lexicon]);
+  const [currentLetter, setCurrentLetter] = useState<string>();
   const query = searchText.trim();
   const result = useDictionarySearch(lexicon, query);
   const matchCount = result?.entryIndexes.length ?? 0;
@@ -65,25 +64,13 @@ export function DictionaryBrowser({
         )}
       </ScreenInset>
       {query === '' && lexicon.entryCount >= MIN_INDEXED_ENTRY_COUNT && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.letterBar}
-          contentContainerStyle={styles.letters}
-        >
-          {sections.map(({ letter, firstEntryIndex }) => (
-            <Button
-              key={letter}
-              isCompact
-              variant="plain"
-              label={letter.toUpperCase()}
-              style={styles.letter}
-              onPress={() =>
-                setJump({ row: firstEntryIndex, number: jump.number + 1 })
-              }
-            />
-          ))}
-        </ScrollView>
+        <LetterBar
+          sections={sections}
+          currentLetter={currentLetter}
+          onSelect={({ firstEntryIndex }) =>
+            setJump({ row: firstEntryIndex, number: jump.number + 1 })
+          }
+        />
       )}
       {query === '' && (
         <EntryList
@@ -91,6 +78,13 @@ export function DictionaryBrowser({
           lexicon={lexicon}
           entryIndexes={null}
           initialRow={jump.row}
+          onTopRowChange={row =>
+            setCurrentLetter(
+              sections
+                .filter(({ firstEntryIndex }) => firstEntryIndex <= row)
+                .at(-1)?.letter,
+            )
+          }
         />
       )}
       {result !== null && matchCount > 0 && (
@@ -104,9 +98,3 @@ export function DictionaryBrowser({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  letterBar: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.sm },
-  letters: { paddingHorizontal: SPACING.md },
-  letter: { minWidth: MIN_TARGET_SIZE },
-});

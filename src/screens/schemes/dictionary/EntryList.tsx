@@ -11,12 +11,14 @@ const PAGE_ROW_COUNT = 200;
 const MAX_WINDOW_ROW_COUNT = 10 * PAGE_ROW_COUNT;
 /** In heights of the list. */
 const LOAD_THRESHOLD = 3;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 interface EntryListProps {
   lexicon: Lexicon;
   /** The entries to show, or null for all. */
   entryIndexes: readonly number[] | null;
   initialRow: number;
+  onTopRowChange?(row: number): void;
 }
 
 /**
@@ -27,6 +29,7 @@ export function EntryList({
   lexicon,
   entryIndexes,
   initialRow,
+  onTopRowChange,
 }: EntryListProps) {
   const contentStyle = useListContentStyle();
   const rowCount = entryIndexes?.length ?? lexicon.entryCount;
@@ -66,6 +69,10 @@ export function EntryList({
       contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems: [top] }) =>
+        top && onTopRowChange?.(top.item)
+      }
       onStartReached={moveWindowBackward}
       onStartReachedThreshold={LOAD_THRESHOLD}
       onEndReached={moveWindowForward}

@@ -34,7 +34,7 @@ function ReportItem({ title, caption, quotation }: ReportItemProps) {
       )}
       <AppText
         variant="caption"
-        tone={caption === undefined ? 'secondary' : 'primary'}
+        tone={caption === undefined ? 'secondary' : 'text'}
       >
         {quotation}
       </AppText>
