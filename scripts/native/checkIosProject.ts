@@ -20,6 +20,7 @@ interface InfoPlist {
   TuiqiaoAppGroup?: string;
   UIAppFonts?: string[];
   NSPhotoLibraryAddUsageDescription?: string;
+  NSPhotoLibraryUsageDescription?: string;
   NSExtension?: { NSExtensionAttributes?: { RequestsOpenAccess?: boolean } };
 }
 
@@ -87,6 +88,10 @@ function checkTarget(target: XcodeTarget, directory: string): string[] {
         'lacks NSPhotoLibraryAddUsageDescription',
       ],
       [
+        info.NSPhotoLibraryUsageDescription !== undefined,
+        'lacks NSPhotoLibraryUsageDescription, which App Store Connect requires',
+      ],
+      [
         target.memberPaths.includes(`${directory}/PrivacyInfo.xcprivacy`),
         'lacks a privacy manifest',
       ],
@@ -132,6 +137,7 @@ function checkComponentRegistration(): string[] {
     ...listFiles([codegenConfig.jsSrcsDir], 'NativeComponent.ts')
       .flatMap(path => findCaptures(readText(path), /<NativeProps>\('(\w+)'/g))
       .map(name => `${name}ComponentView`),
+    'KeyboardScrollViewComponentView',
   ];
   return listViolations([
     [
