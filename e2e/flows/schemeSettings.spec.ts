@@ -80,7 +80,7 @@ test('the orthogonal layout lines up the columns of the keyboard', async ({
   expect((await phone.getCenter(phone.getKey('a'))).x).toBeCloseTo(topCenter.x);
 });
 
-test.describe('Layout Editor', () => {
+test.describe('layout editor', () => {
   test.beforeEach(({ page }) => pressButtons(page, 'Full Pinyin', 'Edit keys'));
 
   test('a layout that lacks a letter cannot be saved', async ({ page }) => {
@@ -111,6 +111,20 @@ test.describe('Layout Editor', () => {
     await page.getByRole('button', { name: 'Reset', exact: true }).click();
 
     await expect(await typeAfterRestart(phone, 'wo ')).toHaveValue('我');
+  });
+
+  test('the last field of the sheet stays above the keyboard on a small phone', async ({
+    phone,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await pressButtons(page, 'Edit key q');
+    const field = page.getByRole('textbox', { name: 'Swipe symbol' });
+
+    await field.focus();
+
+    await expect(phone.keyboard).toBeVisible();
+    await expect(field).toBeInViewport({ ratio: 1 });
   });
 
   test('leaving with unsaved changes asks first', async ({ page }) => {

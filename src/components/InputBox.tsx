@@ -2,9 +2,9 @@ import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../hooks/useColors';
+import { FocusedInputContext } from '../hooks/useFocusedInputScroll';
 import { RADIUS, SPACING } from '../styles/metrics';
 import { Icon, type IconName } from './Icon';
-import { FocusedInputContext } from './ScreenScrollView';
 
 interface InputBoxProps extends TextInputProps {
   icon?: IconName;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../styles/metrics';
 import { AppText } from './AppText';
@@ -23,10 +24,13 @@ interface NoticeProps {
 export function Notice({ tone, title, message, action }: NoticeProps) {
   const { accent, icon } = TONES[tone];
   const { text, tint } = useColors().accents[accent];
+  // Errors and successes answer an action; the other tones describe a standing condition.
+  useAnnouncement(
+    tone === 'error' || tone === 'success' ? (title ?? message) : undefined,
+  );
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon name={icon} color={text} />

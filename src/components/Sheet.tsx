@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -12,6 +13,10 @@ import {
 } from 'react-native-safe-area-context';
 import { useAppServices } from '../hooks/useAppRuntime';
 import { useColors } from '../hooks/useColors';
+import {
+  FocusedInputContext,
+  useFocusedInputScroll,
+} from '../hooks/useFocusedInputScroll';
 import { useStrings } from '../hooks/useStrings';
 import { commonStrings } from '../localization/commonStrings';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../styles/metrics';
@@ -53,6 +58,8 @@ export function Sheet({
   const confirmDiscard = useDiscardConfirmation();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  const { scrollViewRef, scrollViewProps, contentRef, focusedInputRef } =
+    useFocusedInputScroll<BottomSheetScrollViewMethods>();
 
   const requestClose = async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) {
@@ -124,8 +131,9 @@ export function Sheet({
       handleIndicatorStyle={{ backgroundColor: colors.switchTrack }}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollViewRef} {...scrollViewProps}>
         <View
+          ref={contentRef}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={requestClose}
@@ -145,7 +153,9 @@ export function Sheet({
               onPress={requestClose}
             />
           </View>
-          {children}
+          <FocusedInputContext value={focusedInputRef}>
+            {children}
+          </FocusedInputContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

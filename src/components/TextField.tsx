@@ -6,6 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useStrings } from '../hooks/useStrings';
 import { componentStrings } from '../localization/componentStrings';
 import { SPACING } from '../styles/metrics';
@@ -45,7 +46,10 @@ export function TextField<Values extends FieldValues>({
   const strings = useStrings(componentStrings);
   const { field, fieldState } = useController({ control, name });
   const [isRevealed, setIsRevealed] = useState(false);
-  const errorMessage = fieldState.error?.message;
+  const errorCode = fieldState.error?.message;
+  const errorMessage =
+    errorCode === undefined ? undefined : formatError(errorCode);
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   const characterCount =
     maxCount === undefined ? 0 : countGraphemes(field.value);
   return (
@@ -87,8 +91,8 @@ export function TextField<Values extends FieldValues>({
         }
       />
       {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" tone="error">
-          {formatError(errorMessage)}
+        <AppText role="alert" variant="caption" tone="error">
+          {errorMessage}
         </AppText>
       )}
       {errorMessage === undefined && hint !== undefined && (

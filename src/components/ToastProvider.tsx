@@ -1,11 +1,7 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppServices } from '../hooks/useAppRuntime';
 import { useColors } from '../hooks/useColors';
 import { useRequiredContext } from '../hooks/useRequiredContext';
@@ -42,12 +38,12 @@ export function useToast(): (toast: Toast) => void {
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { scheduler } = useAppServices();
   const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs =
       toast.onUndo || toast.tone ? LONG_DURATION_MS : SHORT_DURATION_MS;
     return scheduler.startTimer(() => setToast(null), durationMs);
