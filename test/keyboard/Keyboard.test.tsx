@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DEFAULT_SCHEME_OPTIONS } from '../../src/storage/builtinSchemes';
 import {
   getKey,
   pressControls,
@@ -21,13 +22,15 @@ function getKeyProps() {
 
 describe('typing', () => {
   test('a key press re-renders the bar and the pressed key, and no other key', async () => {
-    await renderKeyboard();
+    const { scheduler } = await renderKeyboard();
     tapKeys('n');
+    act(() => scheduler.advanceTime(100));
     const propsBefore = getKeyProps();
     const surfacePropsBefore = screen.getByTestId('keys').props;
 
     sendKeyEvents('i', 'Grant', 'Start');
     sendKeyEvents('i', 'End', 'Release');
+    act(() => scheduler.advanceTime(100));
 
     const renderedKeyIds = [...getKeyProps()]
       .filter(([testId, props]) => props !== propsBefore.get(testId))
@@ -197,6 +200,44 @@ describe('bar', () => {
 
     expect(storage.learning.findWords('pinyin', 'chi fan le')).toEqual([]);
     expect(getCompositionText()).toBe('chi fan le');
+  });
+
+  test('a wide bar loads enough candidates to fill it', async () => {
+    const { host } = await renderKeyboard();
+    act(() => host.setState({ width: 844, isLandscape: true }));
+
+    tapKeys('y', 'i');
+
+    expect(screen.getByTestId('candidate-17')).toBeOnTheScreen();
+  });
+
+  test('a scheme whose dictionary is missing gets a notice that can be dismissed', async () => {
+    const { appStorage, reopenKeyboard } = await renderKeyboard();
+    appStorage.schemes.addSchemes([
+      {
+        ...DEFAULT_SCHEME_OPTIONS,
+        id: 'broken',
+        name: '仓颉',
+        kind: 'imported',
+        source: 'imported',
+        importDetails: {
+          importedAt: 1,
+          engineKind: 'table',
+          dictionaryId: 'missing',
+          entryCount: 1,
+          extraKeys: '',
+        },
+      },
+    ]);
+    act(reopenKeyboard);
+
+    pressControls('pet', 'scheme-broken');
+    expect(screen.getByTestId('keyboard-notice')).toHaveTextContent(
+      /仓颉 could not be opened/,
+    );
+    pressControls('keyboard-notice-dismiss');
+
+    expect(screen.queryByTestId('keyboard-notice')).toBeNull();
   });
 
   test('a hint is shown once', async () => {
