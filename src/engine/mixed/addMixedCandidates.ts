@@ -12,10 +12,13 @@ import type { UserPhraseIndex } from './UserPhraseIndex';
 
 /** Unless the keys are clearly English, words and emoji follow this many conversions of the whole input. */
 const PROTECTED_CANDIDATE_COUNT = 5;
-const MAX_EMOJI_COUNT = 2;
+const EMOJI_SOURCE_COUNT = 2;
+const MIN_KEYS_PER_SYLLABLE = 2;
 const MIN_ENGLISH_LENGTH = 2;
 /** Shorter keys are more often the initials of a Chinese word than an English word. */
 const MIN_LEADING_ENGLISH_LENGTH = 4;
+/** Initials seldom hold one. */
+const VOWEL = /[aeiou]/;
 
 export interface MixedSources {
   emoji: EmojiIndex;
@@ -27,13 +30,18 @@ export interface MixedSources {
   canEnglishLead: boolean;
 }
 
+/** One emoji for one of the best conversions, unless `keys` only abbreviate it. */
 function findEmoji(
   emoji: EmojiIndex,
   conversions: readonly Candidate[],
+  keys: string,
 ): string[] {
-  for (const { words } of conversions) {
+  for (const { words, keyCount } of conversions.slice(0, EMOJI_SOURCE_COUNT)) {
     const text = words.map(word => word.text).join('');
-    const matches = emoji.findByKeyword(text, MAX_EMOJI_COUNT);
+    const isSpelledOut =
+      keyCount === keys.length &&
+      keyCount >= text.length * MIN_KEYS_PER_SYLLABLE;
+    const matches = isSpelledOut ? emoji.findByKeyword(text, 1) : [];
     if (matches.length > 0) {
       return matches;
     }
@@ -53,16 +61,16 @@ function findEnglishWord(
   ) {
     return null;
   }
+  const isNotPinyin = canEnglishLead && !isPinyinPrefix(keys);
   const isEnglishLikely =
-    canEnglishLead &&
-    keys.length >= MIN_LEADING_ENGLISH_LENGTH &&
-    !isPinyinPrefix(keys);
+    isNotPinyin && keys.length >= MIN_LEADING_ENGLISH_LENGTH;
   const word = english.findWords(keys).find(each => !each.isOffensive);
   if (word !== undefined) {
-    const isLeading = isEnglishLikely && word.isCommon;
+    const isProminent = isNotPinyin && word.isCommon && VOWEL.test(keys);
+    const prominentIndex = isEnglishLikely ? 0 : 1;
     return {
       text: word.text,
-      index: isLeading ? 0 : PROTECTED_CANDIDATE_COUNT,
+      index: isProminent ? prominentIndex : PROTECTED_CANDIDATE_COUNT,
     };
   }
   const [completion] = isEnglishLikely ? english.completeWord(keys, 1) : [];
@@ -97,10 +105,7 @@ export function addMixedCandidates(
       }
       const createLiterals = (texts: readonly string[]) =>
         texts.map(text => createLiteralCandidate(text, keys));
-      const emoji = findEmoji(
-        sources.emoji,
-        conversions.filter(candidate => candidate.keyCount === keys.length),
-      );
+      const emoji = findEmoji(sources.emoji, conversions, keys);
       const english = findEnglishWord(sources, keys);
       // A conversion that the user has chosen for these keys stays first.
       const englishIndex = Math.max(
