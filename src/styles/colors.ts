@@ -81,14 +81,6 @@ export const APP_COLORS: Record<ColorScheme, AppColors> = {
   },
 };
 
-export const ACCENT_COLORS = {
-  blue: '#2563EB',
-  violet: '#7C3AED',
-  green: '#059669',
-  cyan: '#0891B2',
-  amber: '#D97706',
-};
-
 export const STATUS_COLORS = {
   success: '#10B981',
   warning: '#F59E0B',
