@@ -1,8 +1,8 @@
 import { BackoffModel } from './BackoffModel';
 
 /** The least loss of relative entropy for which an n-gram is kept. They are set so that the file fits its limit. */
-const MIN_BIGRAM_GAIN = 5e-9;
-const MIN_TRIGRAM_GAIN = 1.5e-8;
+const MIN_BIGRAM_GAIN = 8e-9;
+const MIN_TRIGRAM_GAIN = 9e-9;
 
 /** The divergence between the event's probability and its estimate by backoff. */
 function computeGain(probability: number, estimate: number): number {

@@ -8,6 +8,8 @@ export interface SearchProfile {
   prefixCount: number;
   /** An arc is dropped when it costs this much more than the best one at its vertex. */
   arcMargin: number;
+  /** The same for an arc that ends in an inexact edge. */
+  inexactMargin: number;
   /** The same two limits for the words that end in an unfinished syllable, which the next key replaces. */
   completionArcCount: number;
   completionMargin: number;
@@ -24,13 +26,14 @@ export interface SearchProfile {
 }
 
 export const LETTER_PROFILE: SearchProfile = {
-  arcCount: 16,
+  arcCount: 12,
   stateCount: 8,
   prefixCount: 16,
   arcMargin: 55,
-  completionArcCount: 6,
-  completionMargin: 30,
-  suspectCost: 160,
+  inexactMargin: 45,
+  completionArcCount: 4,
+  completionMargin: 15,
+  suspectCost: 185,
   abbreviationPenalty: 60,
   completionPenalty: 75,
   completionPenaltyPerKey: 30,
@@ -49,12 +52,13 @@ export const DOUBLE_PINYIN_PROFILE: SearchProfile = {
 
 /** Each digit abbreviates some fifty syllables, so abbreviations must stay rare. */
 export const NINE_KEY_PROFILE: SearchProfile = {
-  arcCount: 16,
+  arcCount: 12,
   stateCount: 10,
   prefixCount: 24,
-  arcMargin: 50,
-  completionArcCount: 6,
-  completionMargin: 20,
+  arcMargin: 45,
+  inexactMargin: 20,
+  completionArcCount: 3,
+  completionMargin: 0,
   suspectCost: 260,
   abbreviationPenalty: 90,
   completionPenalty: 75,

@@ -112,6 +112,15 @@ export class LeadingWords {
     return paths[rank];
   }
 
+  findUnpenalizedPath(): Path | null {
+    for (let rank = 0; ; rank++) {
+      const path = this.getPath(rank);
+      if (path === null || path.arc.match.penalty === 0) {
+        return path;
+      }
+    }
+  }
+
   private isListed(match: Match): boolean {
     return (
       match.penalty <= this.minPenalty + PENALTY_MARGIN || isExactMatch(match)

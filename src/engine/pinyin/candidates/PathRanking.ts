@@ -1,5 +1,9 @@
 import type { Lattice } from '../lattice/Lattice';
-import type { Column, SearchResources } from '../lattice/latticeTypes';
+import {
+  countSyllables,
+  type Column,
+  type SearchResources,
+} from '../lattice/latticeTypes';
 import { LeadingWords, hasLeadingWords } from './LeadingWords';
 import { PathList } from './PathList';
 import { listSyllableEnds, sumPenalties, type Path } from './paths';
@@ -11,7 +15,7 @@ const MAX_SENTENCE_COUNT = 5;
 const SENTENCE_MARGIN_PER_KEY = 3.5;
 const MAX_SENTENCE_MARGIN = 50;
 /** A few keys are seldom a whole clause, so the cost of ending the clause is capped by their number. */
-const MAX_END_COST_PER_KEY = 3;
+const MAX_END_COST_PER_KEY = 4;
 
 /** Stands in for the cost of ending the clause when a word is typed by itself. */
 const LONE_WORD_COST = 5;
@@ -59,10 +63,11 @@ export class PathRanking {
     this.cursors = endColumns
       .filter(hasLeadingWords)
       .map(column => this.createCursor(column, keyCount, LONE_WORD_COST));
-    this.bestPath = this.takeWholePath(Infinity);
+    const cheapestPath = this.takeWholePath(Infinity);
+    this.bestPath = cheapestPath && this.preferExactSyllable(cheapestPath);
     this.syllableEnds =
       this.bestPath === null ? [] : listSyllableEnds(this.bestPath);
-    this.maxSentenceCost = (this.bestPath?.cost ?? 0) + margin;
+    this.maxSentenceCost = (cheapestPath?.cost ?? 0) + margin;
   }
 
   /** Returns the paths after `bestPath`. */
@@ -76,6 +81,23 @@ export class PathRanking {
       this.addPartialWords(sumPenalties(bestPath));
     }
     return this.takeWord(Infinity);
+  }
+
+  /** No fuzzy penalty suits both sentences and a lone syllable, for which 是 would beat 四 as `si`. */
+  private preferExactSyllable(path: Path): Path {
+    const { match } = path.arc;
+    const [cursor] = this.cursors;
+    const isFuzzySyllable =
+      path.previous === null &&
+      match.penalty > 0 &&
+      match.edge?.isExact &&
+      countSyllables(match) === 1;
+    if (!isFuzzySyllable || cursor.words.minPenalty > 0) {
+      return path;
+    }
+    this.sentenceRank = 0;
+    cursor.rank = 0;
+    return cursor.words.findUnpenalizedPath() ?? path;
   }
 
   private addSentences({ states }: Column, margin: number): void {

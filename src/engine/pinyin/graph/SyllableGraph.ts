@@ -13,14 +13,11 @@ import type { SpellingTrie } from './SpellingTrie';
 
 const MAX_SYLLABLE_KEY_COUNT = 'zhuang'.length;
 
-const FUZZY_PENALTY = 30;
+const FUZZY_PENALTY = 40;
 /** For a misspelling that a spelling table lists. */
 const LISTED_CORRECTION_PENALTY = 50;
 /** For an abbreviation where no whole syllable ends: whoever abbreviates one syllable abbreviates the next. */
 const REPEATED_ABBREVIATION_PENALTY = 30;
-/** The dearest substitutions that are tried for a suspect key, and for a touch near the border of any other key. */
-const MAX_SUBSTITUTION_PENALTY = 110;
-const MAX_UNSUSPECTED_SUBSTITUTION_PENALTY = 45;
 
 function createVertex(
   keyCount: number,
@@ -56,6 +53,11 @@ export class SyllableGraph {
   appendKey(press: KeyPress, isSuspect: boolean): void {
     const { key, lock } = press;
     const keyCount = this.keys.push(key);
+    if (key === SEPARATOR_KEY && this.vertices.length === 1) {
+      // A separator that an edit has left in front separates nothing.
+      this.vertexIndexes.push(0);
+      return;
+    }
     const vertex = createVertex(keyCount, isSuspect);
     if (key === SEPARATOR_KEY) {
       vertex.edges = [
@@ -64,7 +66,10 @@ export class SyllableGraph {
       ];
     } else if (lock === null) {
       this.advanceCursors(vertex, press);
-      this.addEdges(vertex, keyCount);
+      // A correction is cheap to rule out beside a whole syllable, and is not needed beside an unfinished one.
+      if (isSuspect || vertex.cursors.some(isWholeSyllable)) {
+        this.addEdges(vertex, keyCount);
+      }
     } else if (keyCount === lock.start + lock.spelling.length) {
       const start = this.vertexIndexes[lock.start];
       vertex.edges = [
@@ -155,8 +160,7 @@ export class SyllableGraph {
   ): void {
     const { key } = press;
     const previousKey = this.keys[keyCount - 2] ?? SEPARATOR_KEY;
-    const triesSubstitutions =
-      this.correctsTypos && (isSuspect || press.touchOffset !== null);
+
     const triesKeySequence = this.correctsKeySequence && isSuspect;
     for (const cursor of this.listCursors(keyCount - 1)) {
       const { start, node, penalty } = cursor;
@@ -164,15 +168,8 @@ export class SyllableGraph {
       if (child !== undefined) {
         cursors.push({ start, node: child, penalty });
       }
-      if (triesSubstitutions && penalty === 0) {
-        addSubstitutions(
-          cursors,
-          cursor,
-          press,
-          isSuspect
-            ? MAX_SUBSTITUTION_PENALTY
-            : MAX_UNSUSPECTED_SUBSTITUTION_PENALTY,
-        );
+      if (this.correctsTypos && penalty === 0) {
+        addSubstitutions(cursors, cursor, press, isSuspect);
       }
       if (triesKeySequence && penalty === 0) {
         addOmissions(cursors, cursor, key);
@@ -279,6 +276,10 @@ export class SyllableGraph {
           : this.profile.abbreviationPenalty;
     }
   }
+}
+
+function isWholeSyllable({ node, penalty }: Cursor): boolean {
+  return penalty === 0 && node.groups.length > (node.isAbbreviation ? 1 : 0);
 }
 
 /** Keeps `edges` sorted by penalty. */

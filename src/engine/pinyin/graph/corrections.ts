@@ -2,16 +2,23 @@ import type { Cursor, KeyPress } from './graphTypes';
 import { getNeighbors, getSubstitutionPenalty } from './substitutions';
 
 export const DOUBLED_KEY_PENALTY = 60;
-export const OMITTED_KEY_PENALTY = 85;
+export const OMITTED_KEY_PENALTY = 70;
 export const SWAPPED_KEYS_PENALTY = 70;
 
-/** Adds to `cursors` what `cursor` becomes when `press` was meant as a key next to it, up to `maxPenalty`. */
+/** The dearest substitutions that are tried for any key, and for a suspect one. */
+const MAX_SUBSTITUTION_PENALTY = 70;
+const MAX_SUSPECT_SUBSTITUTION_PENALTY = 110;
+
+/** Adds to `cursors` what `cursor` becomes when `press` was meant as a key next to it. */
 export function addSubstitutions(
   cursors: Cursor[],
   { start, node }: Cursor,
   press: KeyPress,
-  maxPenalty: number,
+  isSuspect: boolean,
 ): void {
+  const maxPenalty = isSuspect
+    ? MAX_SUSPECT_SUBSTITUTION_PENALTY
+    : MAX_SUBSTITUTION_PENALTY;
   const children = node.getChildren();
   for (const neighbor of getNeighbors(press.key)) {
     const child = children.get(neighbor.key);

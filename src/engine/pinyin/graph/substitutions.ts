@@ -7,11 +7,11 @@ const ROWS = [
   { keys: 'zxcvbnm', indent: 1.5 },
 ];
 
-const UNKNOWN_POSITION_PENALTY = 70;
+const UNKNOWN_POSITION_PENALTY = 68;
 /** The penalty when the finger landed on the border of the two keys. */
-const BORDER_PENALTY = 32;
+const BORDER_PENALTY = 25;
 /** A Gaussian touch model: the penalty for each squared key pitch that the meant key is farther than the typed one. */
-const SQUARED_PITCH_PENALTY = 55;
+const SQUARED_PITCH_PENALTY = 62;
 
 /** A key next to another one, and where its centre lies from the other's, in key pitches. */
 export interface Neighbor extends TouchOffset {

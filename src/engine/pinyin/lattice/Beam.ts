@@ -8,6 +8,7 @@ export class Beam {
   maxCost: number;
   private bestCost: number;
   private arcCount = 0;
+  private entryMargin: number;
 
   /** `rivalCost` is that of a known path to the same key, or `Infinity`. */
   constructor(
@@ -16,7 +17,21 @@ export class Beam {
     rivalCost: number,
   ) {
     this.bestCost = rivalCost;
+    this.entryMargin = margin;
     this.maxCost = rivalCost + margin;
+  }
+
+  /** Applies to the arcs that follow. */
+  narrowMargin(margin: number): void {
+    if (margin < this.entryMargin) {
+      this.entryMargin = margin;
+      this.maxCost = Math.min(this.maxCost, this.bestCost + margin);
+    }
+  }
+
+  /** What has entered, and has since fallen this far behind, is not worth keeping. */
+  getRetainedCost(): number {
+    return this.bestCost + this.margin;
   }
 
   /** The caller has checked that the cost of `arc` is below `maxCost`. */
@@ -35,7 +50,7 @@ export class Beam {
     if (cost < this.bestCost) {
       this.bestCost = cost;
     }
-    const marginCost = this.bestCost + this.margin;
+    const marginCost = this.bestCost + this.entryMargin;
     const lastCost =
       this.arcCount === capacity ? arcs[capacity - 1].cost : Infinity;
     this.maxCost = lastCost < marginCost ? lastCost : marginCost;

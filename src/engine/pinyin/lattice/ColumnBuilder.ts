@@ -76,6 +76,9 @@ export class ColumnBuilder {
   /** The likelier edges should come first, so that the beam's limit prunes the others. */
   addEdge(edge: Edge, { prefixes, learnedPrefixes }: Column): void {
     const { beam } = this;
+    if (!edge.isExact) {
+      beam.narrowMargin(this.resources.profile.inexactMargin);
+    }
     for (let index = 0, count = prefixes.length; index < count; index++) {
       const prefix = prefixes[index];
       if (prefix.minCost + edge.penalty < beam.maxCost) {
@@ -103,10 +106,14 @@ export class ColumnBuilder {
     const { beam, resources, leadingMatches, leadingArcs } = this;
     const { prefixCount } = resources.profile;
     const states = mergeArcs(beam, resources);
-    let prefixes = prunePrefixes(this.prefixes, beam.maxCost, prefixCount);
+    let prefixes = prunePrefixes(
+      this.prefixes,
+      beam.getRetainedCost(),
+      prefixCount,
+    );
     let learnedPrefixes = prunePrefixes(
       this.learnedPrefixes,
-      beam.maxCost,
+      beam.getRetainedCost(),
       prefixCount,
     );
     if (states.length > 0 && !this.isLast) {
@@ -127,17 +134,27 @@ export class ColumnBuilder {
   }
 
   private extendPrefix(prefix: Match, edge: Edge): void {
-    const { nodeChildStarts, nodeSymbols } = this.resources.lexicon.sections;
+    const { sections, syllables: inventory } = this.resources.lexicon;
+    const { nodeChildStarts, nodeSymbols } = sections;
     const childEnd = nodeChildStarts[prefix.node + 1];
     let node = nodeChildStarts[prefix.node];
     const { syllables } = edge;
+    // A child's rank is at most its syllable's id, and at least that less the missing syllables: few, near the root.
+    const firstChild = node;
+    const missingCount = inventory.length - (childEnd - firstChild);
     for (
       let index = 0, count = syllables.length;
       index < count && node < childEnd;
       index++
     ) {
       const { start, end } = syllables[index];
-      node = findLowerBound(nodeSymbols, node, childEnd, start);
+      const lastChild = firstChild + start;
+      node = findLowerBound(
+        nodeSymbols,
+        lastChild - missingCount > node ? lastChild - missingCount : node,
+        lastChild < childEnd ? lastChild : childEnd,
+        start,
+      );
       if (node < childEnd && nodeSymbols[node] < end) {
         const nodeEnd =
           end - start === 1

@@ -14,7 +14,7 @@ import {
 /** The keys are suspect when the last `SUSPECT_KEY_COUNT` of them have added more than the profile allows. */
 const SUSPECT_KEY_COUNT = 5;
 /** The keys that are then read again. */
-const REREAD_KEY_COUNT = 8;
+const REREAD_KEY_COUNT = 7;
 
 interface KeyRecord {
   press: KeyPress;

@@ -33,7 +33,9 @@ function computeAffinityCost(
 }
 
 /** Drops the arcs that the beam's best has left behind, completes the costs of the others, and sorts them again. */
-function rescoreArcs({ arcs, maxCost }: Beam, model: LanguageModel): Arc[] {
+function rescoreArcs(beam: Beam, model: LanguageModel): Arc[] {
+  const { arcs } = beam;
+  const maxCost = beam.getRetainedCost();
   let count = 0;
   for (
     const end = arcs.length;
