@@ -1,13 +1,5 @@
+import { getControl, tapControls } from '../support/buffer';
 import { expect, test, type Phone, type TouchPoint } from '../support/phone';
-
-const getControl = (phone: Phone, testId: string) =>
-  phone.keyboard.getByTestId(testId);
-
-async function tapControls(phone: Phone, ...testIds: string[]) {
-  for (const testId of testIds) {
-    await phone.tap(getControl(phone, testId));
-  }
-}
 
 async function getFinger(
   phone: Phone,

@@ -9,7 +9,7 @@ export function EdgeFade({ color }: { color: string }) {
   const gradientId = useId();
   return (
     <View style={styles.fade}>
-      <Svg width={WIDTH} height="100%" aria-hidden>
+      <Svg width={WIDTH} height="100%" style={styles.gradient} aria-hidden>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
             <Stop offset="0" stopColor={color} stopOpacity={0} />
@@ -23,6 +23,7 @@ export function EdgeFade({ color }: { color: string }) {
 }
 
 const styles = StyleSheet.create({
+  gradient: { position: 'absolute' },
   fade: {
     width: WIDTH,
     marginLeft: -WIDTH,

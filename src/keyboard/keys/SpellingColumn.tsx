@@ -91,5 +91,6 @@ export function SpellingColumn({ style }: { style: StyleProp<ViewStyle> }) {
 
 const styles = StyleSheet.create({
   column: { borderBottomWidth: 1, overflow: 'hidden' },
-  item: { height: 44, alignItems: 'center', justifyContent: 'center' },
+  // Four fit beside three rows of keys.
+  item: { height: 38, alignItems: 'center', justifyContent: 'center' },
 });

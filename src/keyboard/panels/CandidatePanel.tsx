@@ -18,7 +18,9 @@ import { usePalette } from '../usePalette';
 import { packRows, type PackedItem } from './packRows';
 
 const PAGE_SIZE = 60;
-const MIN_COLUMN_WIDTH = 58;
+/** A two-character word fills one column. */
+const COLUMN_SAMPLE = { text: '词语', comment: '', isLearned: false };
+const SPELLING_COLUMN_WIDTH = 56;
 const SIDE_COLUMN_WIDTH = 70;
 const LIST_PADDING = 4;
 
@@ -37,8 +39,12 @@ export function CandidatePanel() {
   const rowWidth =
     width -
     2 * (PANEL_MARGIN + LIST_PADDING) -
-    SIDE_COLUMN_WIDTH * (hasSpellings ? 2 : 1);
-  const columnCount = Math.max(1, Math.floor(rowWidth / MIN_COLUMN_WIDTH));
+    SIDE_COLUMN_WIDTH -
+    (hasSpellings ? SPELLING_COLUMN_WIDTH : 0);
+  const columnCount = Math.max(
+    1,
+    Math.floor(rowWidth / estimateCandidateWidth(COLUMN_SAMPLE, candidateSize)),
+  );
   const rows = useMemo(
     () =>
       packRows(
@@ -118,7 +124,7 @@ export function CandidatePanel() {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   spellings: {
-    width: SIDE_COLUMN_WIDTH - PANEL_MARGIN,
+    width: SPELLING_COLUMN_WIDTH - PANEL_MARGIN,
     marginLeft: PANEL_MARGIN,
     marginVertical: PANEL_MARGIN,
   },

@@ -26,7 +26,7 @@ const KEYBOARD_HEIGHTS: readonly Settings['keyboardHeight'][] = [
   'medium',
   'large',
 ];
-const MIN_WIDE_PANEL_WIDTH = 600;
+
 const GRID_PADDING = 5;
 /** A cut tile shows that the row scrolls. */
 const PARTIAL_TILE_RATIO = 0.7;
@@ -48,7 +48,9 @@ export function SettingsPanel() {
   const schemeId = useMode(mode => mode.scheme.id);
   const hasFullAccess = useStore(services.host, state => state.hasFullAccess);
   const width = useStore(services.host, state => state.width);
-  const columnCount = width < MIN_WIDE_PANEL_WIDTH ? 4 : 8;
+  const columnCount = useStore(services.host, state =>
+    state.isLandscape ? 8 : 4,
+  );
   const gridWidth = width - 2 * (PANEL_MARGIN + GRID_PADDING);
   const tileWidth = Math.floor(gridWidth / columnCount);
   const schemeTileWidth =
