@@ -24,11 +24,13 @@ const SCHEMA_SUFFIX = '.schema.yaml';
 const BUILD_DIRECTORY = /(?:^|\/)build\/$/;
 
 function resolveFile(
+  task: ImportTask,
   archive: SchemeArchive,
   directory: string,
   fileId: string,
 ) {
   return resolveConfig(fileId, async id => {
+    await task.pauseIfDue();
     const name = `${id}.yaml`;
     // A `.custom.yaml` in another directory is a template that the user has not applied.
     const path = id.endsWith('.custom')
@@ -53,8 +55,13 @@ function findSchemaDirectories(archive: SchemeArchive): Map<string, string> {
 }
 
 /** The list only orders the choices, so a broken `default.yaml` counts as no list. */
-async function readSchemaList(archive: SchemeArchive, directory: string) {
+async function readSchemaList(
+  task: ImportTask,
+  archive: SchemeArchive,
+  directory: string,
+) {
   const config: ResolvedConfig | null = await resolveFile(
+    task,
     archive,
     directory,
     'default',
@@ -65,13 +72,14 @@ async function readSchemaList(archive: SchemeArchive, directory: string) {
 }
 
 async function readChoice(
+  task: ImportTask,
   archive: SchemeArchive,
   directory: string,
   id: string,
 ) {
   let name = id;
   try {
-    const config = await resolveFile(archive, directory, `${id}.schema`);
+    const config = await resolveFile(task, archive, directory, `${id}.schema`);
     name = getString(config.root, 'schema/name').trim() || id;
     const schema = readSchema(archive, directory, config);
     return { id, name, schema, failure: null };
@@ -90,17 +98,22 @@ export async function listSchemas(
   if (mainDirectory === undefined) {
     throw new ImportError('noSchema');
   }
-  const listedIds = (await readSchemaList(archive, mainDirectory)).filter(id =>
-    directories.has(id),
+  const listedIds = (await readSchemaList(task, archive, mainDirectory)).filter(
+    id => directories.has(id),
   );
   const idsByLength = [...directories.keys()].sort(
     (left, right) => left.length - right.length || (left < right ? -1 : 1),
   );
   const choices: SchemaChoice[] = [];
   for (const id of new Set([...listedIds, ...idsByLength])) {
-    await task.pauseIfDue();
+    task.assertNotCancelled();
     choices.push({
-      ...(await readChoice(archive, directories.get(id) ?? mainDirectory, id)),
+      ...(await readChoice(
+        task,
+        archive,
+        directories.get(id) ?? mainDirectory,
+        id,
+      )),
       isListed: listedIds.length === 0 || listedIds.includes(id),
     });
     task.reportProgress(choices.length / directories.size);

@@ -94,7 +94,7 @@ test.each([
   expect(getFailureCode('a', [`xform/${pattern}/x/`])).toBe('unsafePattern');
 });
 
-test.each(['^(.*)(ng?)?$', '(zh|ch)+', '([a-z]{2})+', '[(+)*]+'])(
+test.each(['^(.*)(ng?)?$', '(zh|ch|zi)+', '([a-z]{2})+', '[(+)*]+'])(
   'accepts the pattern %s',
   pattern => {
     expect(getFailureCode('a', [`xform/${pattern}/x/`])).toBeNull();

@@ -2,10 +2,10 @@ import { RegExpParser, type AST } from '@eslint-community/regexpp';
 import { ImportError } from '../../ImportError';
 import { MAX_RULE_LENGTH } from '../../limits';
 
-/** The ways in which a pattern may try to match at one position. The largest public schemes need a few thousand. */
+/** The ways in which a pattern may try to match at one position.  It allows three unbounded quantifiers in a row. */
 const MAX_PATH_COUNT = 100_000;
 /** What an unbounded quantifier multiplies the paths by: about the length of a long code. */
-const UNBOUNDED_REPEAT_COUNT = 12;
+const UNBOUNDED_REPEAT_COUNT = 20;
 
 const POSIX_CLASSES = new Map([
   ['[:alpha:]', 'A-Za-z'],
@@ -45,12 +45,23 @@ function translateSyntax(pattern: string): string {
   );
 }
 
-/** Alternatives that start with different literal characters exclude each other, as in `(zh|ch)`. */
+function getLiteralPrefix({ elements }: AST.Alternative): string {
+  let prefix = '';
+  for (const element of elements) {
+    if (element.type !== 'Character') {
+      break;
+    }
+    prefix += String.fromCharCode(element.value);
+  }
+  return prefix;
+}
+
+/** Alternatives exclude each other when no literal prefix starts another, as in `(zh|ch|zi)`. */
 function areExclusive(alternatives: readonly AST.Alternative[]): boolean {
-  const firstCharacters = alternatives.flatMap(({ elements: [first] }) =>
-    first?.type === 'Character' ? [first.value] : [],
+  const prefixes = alternatives.map(getLiteralPrefix).sort();
+  return prefixes.every(
+    (prefix, index) => index === 0 || !prefix.startsWith(prefixes[index - 1]),
   );
-  return new Set(firstCharacters).size === alternatives.length;
 }
 
 /** Estimates the backtracking of `node`. Repeating a part that can match in several ways is exponential. */

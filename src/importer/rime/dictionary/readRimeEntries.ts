@@ -24,6 +24,14 @@ const ROW_SHARE_WITH_VOCABULARY = 0.4;
 /** How much longer a byte of rows without a code takes. */
 const ENCODING_COST_FACTOR = 2;
 
+/** Syllables keep single spaces between them; a table code has none. */
+function normalizeCode(code: string, isPhonetic: boolean): string {
+  const surplus = isPhonetic ? '  ' : ' ';
+  return code.includes(surplus)
+    ? code.replace(/ +/g, isPhonetic ? ' ' : '')
+    : code;
+}
+
 function findRowFault({ text, code }: RimeRow): SkipReason | null {
   if (text === '') {
     return 'missingText';
@@ -60,8 +68,7 @@ export async function readRimeEntries(
   const { characterCodes, encodeText } = createRowEncoder(header, isPhonetic);
   const rowShare = vocabulary === null ? 1 : ROW_SHARE_WITH_VOCABULARY;
   const uncodedTables = new Set(tables.filter(table => !table.hasCodeColumn));
-  const normalizeCode = (code: string) =>
-    isPhonetic ? code.replace(/ {2,}/g, ' ') : code.replace(/ /g, '');
+
   const addEncodedText = (text: string, weight: number) => {
     const codes = encodeText(text);
     codes.forEach(code => addEntry({ code, text, weight }));
@@ -104,7 +111,7 @@ export async function readRimeEntries(
     const fault = findRowFault(row);
     if (fault === null) {
       const { text, stem } = row;
-      const code = normalizeCode(row.code);
+      const code = normalizeCode(row.code, isPhonetic);
       const weight = resolveWeight(row, vocabulary);
       characterCodes.addRow(text, code, weight, stem);
       addEntry({ code, text, weight });
