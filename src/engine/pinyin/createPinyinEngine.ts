@@ -9,6 +9,7 @@ import { getPinyinLexicon } from './pinyinLexicon';
 import { DOUBLE_PINYIN_PROFILE, NINE_KEY_PROFILE } from './searchProfiles';
 import { compileSpellings } from './spellings/compileSpellings';
 import { listFullPinyinSpellings } from './spellings/fullPinyin';
+import { createFuzzySyllableLister } from './spellings/fuzzySyllables';
 import { listNineKeySpellings } from './spellings/nineKey';
 import { NineKeyNotation } from './spellings/NineKeyNotation';
 import type { Spelling } from './spellings/Spelling';
@@ -43,32 +44,41 @@ export function createPinyinEngine({
   fuzzyPairs,
   correctsTypos,
 }: PinyinEngineOptions): InputEngine {
+  const listFuzzySyllables = createFuzzySyllableLister(fuzzyPairs);
   const lexicon = getPinyinLexicon(lexicons);
   const common = { lexicons, lexicon, learning, codeSpace: PINYIN_CODE_SPACE };
   switch (spelling) {
     case 'full':
       return new PhoneticEngine({
         ...common,
-        spellingTable: createSpellingTable(listFullPinyinSpellings(fuzzyPairs)),
+        spellingTable: createSpellingTable(
+          listFullPinyinSpellings(listFuzzySyllables),
+        ),
         correctsTypos,
       });
     case 'ziranma':
       return new PhoneticEngine({
         ...common,
-        spellingTable: createSpellingTable(listZiranmaSpellings(fuzzyPairs)),
+        spellingTable: createSpellingTable(
+          listZiranmaSpellings(listFuzzySyllables),
+        ),
         profile: DOUBLE_PINYIN_PROFILE,
-        notation: createZiranmaNotation(fuzzyPairs),
+        notation: createZiranmaNotation(listFuzzySyllables),
         correctsTypos,
       });
     case 'nineKey': {
       const spellingTable = createSpellingTable(
-        listNineKeySpellings(fuzzyPairs),
+        listNineKeySpellings(listFuzzySyllables),
       );
       return new PhoneticEngine({
         ...common,
         spellingTable,
         profile: NINE_KEY_PROFILE,
-        notation: new NineKeyNotation(lexicon, spellingTable, fuzzyPairs),
+        notation: new NineKeyNotation(
+          lexicon,
+          spellingTable,
+          listFuzzySyllables,
+        ),
       });
     }
   }

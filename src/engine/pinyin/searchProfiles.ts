@@ -15,6 +15,8 @@ export interface SearchProfile {
   completionMargin: number;
   /** When a few keys have added more than this, they are read again as abbreviations and typos. */
   suspectCost: number;
+  /** The same for an input of two syllables. */
+  suspectWordCost: number;
   abbreviationPenalty: number;
   /** An unfinished last syllable costs the lesser of the first, and of the second times the number of keys. */
   completionPenalty: number;
@@ -34,6 +36,7 @@ export const LETTER_PROFILE: SearchProfile = {
   completionArcCount: 4,
   completionMargin: 15,
   suspectCost: 185,
+  suspectWordCost: 140,
   abbreviationPenalty: 60,
   completionPenalty: 75,
   completionPenaltyPerKey: 30,
@@ -45,6 +48,7 @@ export const LETTER_PROFILE: SearchProfile = {
 export const DOUBLE_PINYIN_PROFILE: SearchProfile = {
   ...LETTER_PROFILE,
   suspectCost: 240,
+  suspectWordCost: Infinity,
   abbreviationPenalty: 90,
   correctsKeySequence: false,
   searchesInitials: false,
@@ -60,6 +64,7 @@ export const NINE_KEY_PROFILE: SearchProfile = {
   completionArcCount: 3,
   completionMargin: 0,
   suspectCost: 260,
+  suspectWordCost: Infinity,
   abbreviationPenalty: 90,
   completionPenalty: 75,
   completionPenaltyPerKey: 6,

@@ -16,6 +16,8 @@ import type { WordReader } from './WordReader';
 
 /** Where no word is spelled exactly, a reading is listed when its penalty is within this of the least one. */
 const PENALTY_MARGIN = 20;
+/** A word of several syllables that costs less than this is listed under any reading: 香港 for `xiangang`. */
+const COMMON_WORD_COST = 105;
 
 /** An arc of the lattice, or the entries `entry`..`entryEnd` of one node. */
 interface QueueItem {
@@ -78,7 +80,9 @@ export class LeadingWords {
     const contextCost = hasContext ? model.getBackoffCost(history) : 0;
     for (const match of leadingMatches) {
       if (this.isListed(match)) {
-        this.queueEntries(match, contextCost);
+        this.queueEntries(match, contextCost, Infinity);
+      } else if (countSyllables(match) > 1) {
+        this.queueEntries(match, contextCost, COMMON_WORD_COST);
       }
     }
     const bestPath = this.getPath(0);
@@ -127,13 +131,19 @@ export class LeadingWords {
     );
   }
 
-  private queueEntries(match: Match, contextCost: number): void {
+  /** With a finite `maxCost`, only the best entry of each node is queued, if it costs less. */
+  private queueEntries(
+    match: Match,
+    contextCost: number,
+    maxCost: number,
+  ): void {
     const { nodeEntryStarts, nodeEntryCounts, entryCosts } =
       this.lexicon.sections;
     for (let node = match.node; node < match.nodeEnd; node++) {
       const entry = nodeEntryStarts[node];
-      const entryEnd = entry + nodeEntryCounts[node];
-      if (entry < entryEnd) {
+      if (nodeEntryCounts[node] > 0 && entryCosts[entry] < maxCost) {
+        const entryEnd =
+          entry + (maxCost === Infinity ? nodeEntryCounts[node] : 1);
         this.queue.push({
           cost: entryCosts[entry] + match.penalty + contextCost,
           match,

@@ -64,7 +64,12 @@ export class PathRanking {
       .filter(hasLeadingWords)
       .map(column => this.createCursor(column, keyCount, LONE_WORD_COST));
     const cheapestPath = this.takeWholePath(Infinity);
-    this.bestPath = cheapestPath && this.preferExactSyllable(cheapestPath);
+    this.bestPath =
+      cheapestPath &&
+      this.preferTypedSyllable(
+        cheapestPath,
+        lattice.getCompletionColumn(keyCount),
+      );
     this.syllableEnds =
       this.bestPath === null ? [] : listSyllableEnds(this.bestPath);
     this.maxSentenceCost = (cheapestPath?.cost ?? 0) + margin;
@@ -83,21 +88,35 @@ export class PathRanking {
     return this.takeWord(Infinity);
   }
 
-  /** No fuzzy penalty suits both sentences and a lone syllable, for which 是 would beat 四 as `si`. */
-  private preferExactSyllable(path: Path): Path {
+  /**
+   * Keys that spell one syllable give that syllable first, which no choice of penalties achieves: `si` with fuzzy
+   * s-sh gives 四 before 是, and `zh` gives 这 before 之后.
+   */
+  private preferTypedSyllable(path: Path, completions: Column): Path {
     const { match } = path.arc;
-    const [cursor] = this.cursors;
-    const isFuzzySyllable =
-      path.previous === null &&
-      match.penalty > 0 &&
-      match.edge?.isExact &&
-      countSyllables(match) === 1;
-    if (!isFuzzySyllable || cursor.words.minPenalty > 0) {
+    if (path.previous !== null || match.penalty === 0 || !match.edge?.isExact) {
+      return path;
+    }
+    const [{ words }] = this.cursors;
+    const typedPath =
+      words.minPenalty === 0
+        ? words.findUnpenalizedPath()
+        : this.sentences.getPath(0);
+    const typedMatch =
+      typedPath?.previous === null ? typedPath.arc.match : null;
+    if (
+      typedMatch === null ||
+      countSyllables(typedMatch) > 1 ||
+      (typedMatch.penalty > 0 &&
+        !completions.leadingMatches.includes(typedMatch))
+    ) {
       return path;
     }
     this.sentenceRank = 0;
-    cursor.rank = 0;
-    return cursor.words.findUnpenalizedPath() ?? path;
+    this.cursors.forEach(cursor => {
+      cursor.rank = 0;
+    });
+    return typedPath;
   }
 
   private addSentences({ states }: Column, margin: number): void {

@@ -18,6 +18,8 @@ const FUZZY_PENALTY = 40;
 const LISTED_CORRECTION_PENALTY = 50;
 /** For an abbreviation where no whole syllable ends: whoever abbreviates one syllable abbreviates the next. */
 const REPEATED_ABBREVIATION_PENALTY = 30;
+/** Every typist passes through `zh`, which must show 这 beside the words with the initials z and h. */
+const FIRST_ABBREVIATION_BONUS = 12;
 
 function createVertex(
   keyCount: number,
@@ -271,6 +273,9 @@ export class SyllableGraph {
       case 'correction':
         return LISTED_CORRECTION_PENALTY;
       case 'abbreviation':
+        if (start === 0) {
+          return this.profile.abbreviationPenalty - FIRST_ABBREVIATION_BONUS;
+        }
         return this.vertices[start].edges[0]?.isExact === false
           ? REPEATED_ABBREVIATION_PENALTY
           : this.profile.abbreviationPenalty;

@@ -5,7 +5,10 @@ import { SyllableGraph } from '../graph/SyllableGraph';
 import { ColumnBuilder, createRootMatch } from './ColumnBuilder';
 import {
   EMPTY_COLUMN,
+  countSyllables,
   getBestCost,
+  isInitialState,
+  type Arc,
   type Column,
   type SearchResources,
   type State,
@@ -15,6 +18,10 @@ import {
 const SUSPECT_KEY_COUNT = 5;
 /** The keys that are then read again. */
 const REREAD_KEY_COUNT = 7;
+/** A poor reading of up to this many keys may be one mistyped word. */
+const MAX_WORD_KEY_COUNT = 9;
+/** What the third and each further syllable of such a reading may add. */
+const EXTRA_SYLLABLE_COST = 36;
 
 interface KeyRecord {
   press: KeyPress;
@@ -24,6 +31,13 @@ interface KeyRecord {
   cost: number;
   /** The words that end in an unfinished syllable here. */
   completions: Column;
+}
+
+function countPathSyllables({ match, previous }: Arc): number {
+  return (
+    countSyllables(match) +
+    (isInitialState(previous) ? 0 : countPathSyllables(previous.arcs[0]))
+  );
 }
 
 function isSamePress(left: KeyPress, right: KeyPress): boolean {
@@ -118,15 +132,32 @@ export class Lattice {
       return;
     }
     this.completeSyllables(record);
-    const earlierCost =
-      index < SUSPECT_KEY_COUNT ? 0 : records[index - SUSPECT_KEY_COUNT].cost;
-    if (
-      record.cost === Infinity ||
-      record.cost - earlierCost > this.resources.profile.suspectCost
-    ) {
+    if (this.isSuspect(index)) {
       this.rereadKeys(index);
       this.completeSyllables(record);
     }
+  }
+
+  private isSuspect(index: number): boolean {
+    const { records } = this;
+    const { suspectCost, suspectWordCost } = this.resources.profile;
+    const { cost, completions } = records[index];
+    const earlierCost =
+      index < SUSPECT_KEY_COUNT ? 0 : records[index - SUSPECT_KEY_COUNT].cost;
+    if (cost === Infinity || cost - earlierCost > suspectCost) {
+      return true;
+    }
+    const { states } = this.getColumn(index + 1);
+    const [arc] = (states[0] ?? completions.states[0]).arcs;
+    if (states.length > 0 && arc.match.edge?.isExact === false) {
+      return true;
+    }
+    const syllableCount =
+      index < MAX_WORD_KEY_COUNT ? countPathSyllables(arc) : 0;
+    return (
+      syllableCount > 1 &&
+      cost > suspectWordCost + (syllableCount - 2) * EXTRA_SYLLABLE_COST
+    );
   }
 
   private rereadKeys(lastIndex: number): void {

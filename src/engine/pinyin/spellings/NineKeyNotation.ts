@@ -1,6 +1,5 @@
 import { ROOT_NODE } from '../../../lexicon/format';
 import type { Lexicon } from '../../../lexicon/Lexicon';
-import type { FuzzyPair } from '../../../storage/models';
 import { SEPARATOR_KEY, type DecodeInput } from '../../InputEngine';
 import { createSyllableSet, type SyllableSet } from '../graph/SpellingTrie';
 import {
@@ -11,7 +10,7 @@ import {
   type Notation,
   type Reading,
 } from '../Notation';
-import { listFuzzySyllables } from './fullPinyin';
+import type { ListFuzzySyllables } from './fuzzySyllables';
 import { convertToDigits } from './nineKey';
 
 const MAX_SPELLING_LENGTH = 'zhuang'.length;
@@ -28,7 +27,7 @@ export class NineKeyNotation implements Notation {
   constructor(
     private readonly lexicon: Lexicon,
     private readonly spellingTable: Lexicon,
-    private readonly fuzzyPairs: readonly FuzzyPair[],
+    private readonly listFuzzySyllables: ListFuzzySyllables,
   ) {}
 
   describeInput(
@@ -81,7 +80,7 @@ export class NineKeyNotation implements Notation {
   }
 
   private listLetters(syllable: string): string[] {
-    return [syllable, ...listFuzzySyllables(syllable, this.fuzzyPairs)];
+    return [syllable, ...this.listFuzzySyllables(syllable)];
   }
 
   /** The letters of `syllable` that `digits` type; they may be only its first ones. */

@@ -1,38 +1,6 @@
-import type { FuzzyPair } from '../../../storage/models';
+import type { ListFuzzySyllables } from './fuzzySyllables';
 import type { Spelling } from './Spelling';
-import { PINYIN_SYLLABLES, splitSyllable } from './syllables';
-
-/** Returns the sounds that `pairs` confuse with `sound`; `ian` and `uang` follow the pair `an-ang`. */
-function listConfusedSounds(
-  sound: string,
-  pairs: readonly FuzzyPair[],
-): string[] {
-  return pairs.flatMap(pair => {
-    const [left, right] = pair.split('-');
-    const medial = /^[iu]ang?$/.test(sound) ? sound[0] : '';
-    if (sound === medial + left) {
-      return [medial + right];
-    }
-    return sound === medial + right ? [medial + left] : [];
-  });
-}
-
-/** Returns how a user who confuses `pairs` pronounces `syllable`, apart from `syllable` itself. */
-export function listFuzzySyllables(
-  syllable: string,
-  pairs: readonly FuzzyPair[],
-): string[] {
-  if (pairs.length === 0) {
-    return [];
-  }
-  const [initial, final] = splitSyllable(syllable);
-  const finals = [final, ...listConfusedSounds(final, pairs)];
-  return [initial, ...listConfusedSounds(initial, pairs)]
-    .flatMap(fuzzyInitial =>
-      finals.map(fuzzyFinal => fuzzyInitial + fuzzyFinal),
-    )
-    .slice(1);
-}
+import { PINYIN_SYLLABLES } from './syllables';
 
 /** Returns the letters that spell `syllable`. Its ü may be written u where no other syllable has those letters, or v. */
 export function listLetterSpellings(syllable: string): string[] {
@@ -48,16 +16,14 @@ export function listLetterSpellings(syllable: string): string[] {
 export function listSpellings(
   listKeys: (syllable: string) => readonly string[],
   listAbbreviations: (syllable: string) => readonly string[],
-  fuzzyPairs: readonly FuzzyPair[],
+  listFuzzySyllables: ListFuzzySyllables,
 ): Spelling[] {
   const spellings: Spelling[] = [];
   for (const syllable of PINYIN_SYLLABLES) {
     for (const keys of listKeys(syllable)) {
       spellings.push({ keys, syllable, kind: 'normal' });
     }
-    for (const keys of listFuzzySyllables(syllable, fuzzyPairs).flatMap(
-      listKeys,
-    )) {
+    for (const keys of listFuzzySyllables(syllable).flatMap(listKeys)) {
       spellings.push({ keys, syllable, kind: 'fuzzy' });
     }
     for (const keys of listAbbreviations(syllable)) {
@@ -68,12 +34,12 @@ export function listSpellings(
 }
 
 export function listFullPinyinSpellings(
-  fuzzyPairs: readonly FuzzyPair[],
+  listFuzzySyllables: ListFuzzySyllables,
 ): Spelling[] {
   return listSpellings(
     listLetterSpellings,
     syllable =>
       syllable[1] === 'h' ? [syllable[0], syllable.slice(0, 2)] : [syllable[0]],
-    fuzzyPairs,
+    listFuzzySyllables,
   );
 }

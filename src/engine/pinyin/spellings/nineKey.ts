@@ -1,5 +1,5 @@
-import type { FuzzyPair } from '../../../storage/models';
 import { listSpellings } from './fullPinyin';
+import type { ListFuzzySyllables } from './fuzzySyllables';
 import type { Spelling } from './Spelling';
 
 /** The digit of each letter from a to z. */
@@ -18,12 +18,12 @@ export function convertToDigits(letters: string): string {
 }
 
 export function listNineKeySpellings(
-  fuzzyPairs: readonly FuzzyPair[],
+  listFuzzySyllables: ListFuzzySyllables,
 ): Spelling[] {
   return listSpellings(
     // u and v share a key, so one spelling of ü serves for both.
     syllable => [convertToDigits(syllable)],
     syllable => [convertToDigits(syllable[0])],
-    fuzzyPairs,
+    listFuzzySyllables,
   );
 }

@@ -23,12 +23,13 @@ export const PINYIN_SYLLABLES: readonly string[] = `
   .split(/\s+/);
 
 /** Splits `zhong` into `zh` and `ong`. The initial is empty when the syllable starts with a vowel. */
-export function splitSyllable(
-  syllable: string,
-): [initial: string, final: string] {
+export function splitSyllable(syllable: string): {
+  initial: string;
+  final: string;
+} {
   let length = 'aeo'.includes(syllable[0]) ? 0 : 1;
   if (syllable[1] === 'h') {
     length = 2;
   }
-  return [syllable.slice(0, length), syllable.slice(length)];
+  return { initial: syllable.slice(0, length), final: syllable.slice(length) };
 }

@@ -1,6 +1,6 @@
-import type { FuzzyPair } from '../../../storage/models';
 import { labelSyllables, separateSyllables, type Notation } from '../Notation';
-import { listFuzzySyllables, listSpellings } from './fullPinyin';
+import { listSpellings } from './fullPinyin';
+import type { ListFuzzySyllables } from './fuzzySyllables';
 import type { Spelling } from './Spelling';
 import { splitSyllable } from './syllables';
 
@@ -19,7 +19,7 @@ const FINAL_KEYS: Readonly<Record<string, string>> = {
 
 /** Returns the two-key Ziranma (自然码) codes of `syllable`, the usual one first. */
 export function getZiranmaCodes(syllable: string): string[] {
-  const [initial, final] = splitSyllable(syllable);
+  const { initial, final } = splitSyllable(syllable);
   const code =
     (INITIAL_KEYS[initial] ?? syllable[0]) + (FINAL_KEYS[final] ?? final[0]);
   if (syllable === 'er') {
@@ -32,12 +32,12 @@ export function getZiranmaCodes(syllable: string): string[] {
 }
 
 export function listZiranmaSpellings(
-  fuzzyPairs: readonly FuzzyPair[],
+  listFuzzySyllables: ListFuzzySyllables,
 ): Spelling[] {
   return listSpellings(
     getZiranmaCodes,
     syllable => [getZiranmaCodes(syllable)[0][0]],
-    fuzzyPairs,
+    listFuzzySyllables,
   );
 }
 
@@ -50,14 +50,14 @@ function labelInitialKey(key: string): string {
 
 /** Shows each code as the full Pinyin that it spells. */
 export function createZiranmaNotation(
-  fuzzyPairs: readonly FuzzyPair[],
+  listFuzzySyllables: ListFuzzySyllables,
 ): Notation {
   const labelSyllable = (syllable: string, keys: string) => {
     if (keys.length === 1) {
       return [labelInitialKey(keys)];
     }
     const typedSyllable =
-      listFuzzySyllables(syllable, fuzzyPairs).find(fuzzy =>
+      listFuzzySyllables(syllable).find(fuzzy =>
         getZiranmaCodes(fuzzy).includes(keys),
       ) ?? syllable;
     const length = typedSyllable[1] === 'h' ? 2 : 1;
