@@ -14,11 +14,11 @@ type FailureMessages = Record<
 >;
 
 const EN_FORMAT =
-  'Write one entry a line as code ⇥ text ⇥ weight, such as nh ⇥ 你好 ⇥ 90. Each ⇥ is a tab, and the weight is optional.';
+  'Write one entry a line, where ⇥ is a tab and the weight is optional:\ncode ⇥ text ⇥ weight\nnh ⇥ 你好 ⇥ 90';
 const HANS_FORMAT =
-  '请每行写一条，格式为 编码 ⇥ 词条 ⇥ 权重，例如 nh ⇥ 你好 ⇥ 90。⇥ 表示 Tab 制表符，权重可省略。';
+  '请每行写一条，⇥ 表示 Tab，权重可省略：\n编码 ⇥ 词条 ⇥ 权重\nnh ⇥ 你好 ⇥ 90';
 const HANT_FORMAT =
-  '請每行寫一筆，格式為 編碼 ⇥ 詞條 ⇥ 權重，例如 nh ⇥ 你好 ⇥ 90。⇥ 表示 Tab 定位字元，權重可省略。';
+  '請每行寫一筆，⇥ 表示 Tab，權重可省略：\n編碼 ⇥ 詞條 ⇥ 權重\nnh ⇥ 你好 ⇥ 90';
 
 export const importFailureStrings = defineStrings<FailureMessages>({
   en: {

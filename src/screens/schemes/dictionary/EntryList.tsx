@@ -8,7 +8,6 @@ import type { Lexicon } from '../../../lexicon/Lexicon';
 import { SPACING } from '../../../styles/metrics';
 
 const PAGE_ROW_COUNT = 200;
-const MAX_WINDOW_ROW_COUNT = 10 * PAGE_ROW_COUNT;
 /** In heights of the list. */
 const LOAD_THRESHOLD = 3;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
@@ -23,7 +22,7 @@ interface EntryListProps {
 
 /**
  * FlashList keeps a layout for each item, and no scroll view is tall enough for millions of rows, so the list holds a
- * window of rows that moves as the user nears either end.
+ * range of rows around `initialRow` that grows as the user nears either end.
  */
 export function EntryList({
   lexicon,
@@ -34,29 +33,14 @@ export function EntryList({
   const contentStyle = useListContentStyle();
   const rowCount = entryIndexes?.length ?? lexicon.entryCount;
   const [initialStart] = useState(Math.max(0, initialRow - PAGE_ROW_COUNT));
-  const [{ start, end }, setWindow] = useState({
-    start: initialStart,
-    end: Math.min(rowCount, initialRow + PAGE_ROW_COUNT),
-  });
+  const [start, setStart] = useState(initialStart);
+  const [end, setEnd] = useState(
+    Math.min(rowCount, initialRow + PAGE_ROW_COUNT),
+  );
   const rows = useMemo(
     () => Array.from({ length: end - start }, (_, index) => start + index),
     [start, end],
   );
-
-  const moveWindowBackward = () => {
-    const newStart = Math.max(0, start - PAGE_ROW_COUNT);
-    setWindow({
-      start: newStart,
-      end: Math.min(end, newStart + MAX_WINDOW_ROW_COUNT),
-    });
-  };
-  const moveWindowForward = () => {
-    const newEnd = Math.min(rowCount, end + PAGE_ROW_COUNT);
-    setWindow({
-      start: Math.max(start, newEnd - MAX_WINDOW_ROW_COUNT),
-      end: newEnd,
-    });
-  };
 
   return (
     <FlashList
@@ -73,9 +57,9 @@ export function EntryList({
       onViewableItemsChanged={({ viewableItems: [top] }) =>
         top && onTopRowChange?.(top.item)
       }
-      onStartReached={moveWindowBackward}
+      onStartReached={() => setStart(Math.max(0, start - PAGE_ROW_COUNT))}
       onStartReachedThreshold={LOAD_THRESHOLD}
-      onEndReached={moveWindowForward}
+      onEndReached={() => setEnd(Math.min(rowCount, end + PAGE_ROW_COUNT))}
       onEndReachedThreshold={LOAD_THRESHOLD}
       renderItem={({ item: row }) => {
         const entryIndex = entryIndexes?.[row] ?? row;
