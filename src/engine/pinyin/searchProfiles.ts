@@ -15,8 +15,6 @@ export interface SearchProfile {
   completionMargin: number;
   /** When a few keys have added more than this, they are read again as abbreviations and typos. */
   suspectCost: number;
-  /** The same for an input of two syllables. */
-  suspectWordCost: number;
   abbreviationPenalty: number;
   /** An unfinished last syllable costs the lesser of the first, and of the second times the number of keys. */
   completionPenalty: number;
@@ -36,7 +34,6 @@ export const LETTER_PROFILE: SearchProfile = {
   completionArcCount: 4,
   completionMargin: 15,
   suspectCost: 185,
-  suspectWordCost: 140,
   abbreviationPenalty: 60,
   completionPenalty: 75,
   completionPenaltyPerKey: 30,
@@ -48,7 +45,6 @@ export const LETTER_PROFILE: SearchProfile = {
 export const DOUBLE_PINYIN_PROFILE: SearchProfile = {
   ...LETTER_PROFILE,
   suspectCost: 240,
-  suspectWordCost: Infinity,
   abbreviationPenalty: 90,
   correctsKeySequence: false,
   searchesInitials: false,
@@ -64,7 +60,6 @@ export const NINE_KEY_PROFILE: SearchProfile = {
   completionArcCount: 3,
   completionMargin: 0,
   suspectCost: 260,
-  suspectWordCost: Infinity,
   abbreviationPenalty: 90,
   completionPenalty: 75,
   completionPenaltyPerKey: 6,

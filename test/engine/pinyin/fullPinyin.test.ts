@@ -23,6 +23,11 @@ describe('spelling', () => {
     ['zhrmghg', '中华人民共和国'],
     ['jintiantqhenhao', '今天天气很好'],
     ['w', '我'],
+    ['zh', '这'],
+    ['nihaom', '你好吗'],
+    ["'nihao", '你好'],
+    ['jintain', '今天'],
+    ['xiexei', '谢谢'],
   ])('%s gives %s first', (keys, text) => {
     expect(decodeKeys(engine, keys).texts[0]).toBe(text);
   });
@@ -33,6 +38,8 @@ describe('spelling', () => {
     ['lv', ['绿']],
     ['jv', ['居']],
     ['bj', ['北京']],
+    ['zh', ['中', '之后']],
+    ['xiangang', ['香港']],
   ])('%s offers %j', (keys, texts) => {
     expect(decodeKeys(engine, keys).texts).toEqual(
       expect.arrayContaining(texts),

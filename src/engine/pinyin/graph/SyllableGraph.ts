@@ -1,48 +1,66 @@
 import { SEPARATOR_KEY } from '../../InputEngine';
 import type { SearchProfile } from '../searchProfiles';
-import type { SpellingKind } from '../spellings/Spelling';
 import {
-  DOUBLED_KEY_PENALTY,
-  OMITTED_KEY_PENALTY,
-  SWAPPED_KEYS_PENALTY,
+  addDoubling,
+  addEarlyKey,
   addOmissions,
   addSubstitutions,
+  canSwapKeys,
 } from './corrections';
+import { EdgeReader } from './EdgeReader';
 import type { Cursor, Edge, KeyPress, Vertex } from './graphTypes';
 import type { SpellingTrie } from './SpellingTrie';
 
 const MAX_SYLLABLE_KEY_COUNT = 'zhuang'.length;
-
-const FUZZY_PENALTY = 40;
-/** For a misspelling that a spelling table lists. */
-const LISTED_CORRECTION_PENALTY = 50;
-/** For an abbreviation where no whole syllable ends: whoever abbreviates one syllable abbreviates the next. */
-const REPEATED_ABBREVIATION_PENALTY = 30;
-/** Every typist passes through `zh`, which must show 这 beside the words with the initials z and h. */
-const FIRST_ABBREVIATION_BONUS = 12;
+/** One word is often the whole input, so in its keys most typos are tried without suspicion. */
+const FIRST_WORD_KEY_COUNT = 9;
+/** Marks a cursor as corrected when the edges before it carry the correction's penalty. */
+const NOMINAL_PENALTY = 1;
 
 function createVertex(
   keyCount: number,
-  isSuspect: boolean,
-  isInsideSwap = false,
+  isSuspect = false,
+  correctsKeySequence = false,
 ): Vertex {
-  return { keyCount, isSuspect, isInsideSwap, edges: [], cursors: [] };
+  return {
+    keyCount,
+    edges: [],
+    cursors: [],
+    isSuspect,
+    correctsKeySequence,
+    isInsideSwap: false,
+  };
+}
+
+function isWholeSyllable({ node, penalty }: Cursor): boolean {
+  return penalty === 0 && node.groups.length > (node.isAbbreviation ? 1 : 0);
+}
+
+function advanceCursor(
+  cursors: Cursor[],
+  { start, node, penalty }: Cursor,
+  key: string,
+): void {
+  const child = node.getChildren().get(key);
+  if (child !== undefined) {
+    cursors.push({ start, node: child, penalty });
+  }
 }
 
 /** Every way to split the keys into syllables. It grows by a key at a time. */
 export class SyllableGraph {
-  readonly vertices: Vertex[] = [createVertex(0, false)];
+  readonly vertices: Vertex[] = [createVertex(0)];
   /** By key count: the index of the vertex after that many keys. */
   readonly vertexIndexes: number[] = [0];
   private readonly keys: string[] = [];
-  private readonly correctsKeySequence: boolean;
+  private readonly edgeReader: EdgeReader;
 
   constructor(
     private readonly trie: SpellingTrie,
     private readonly profile: SearchProfile,
     private readonly correctsTypos: boolean,
   ) {
-    this.correctsKeySequence = correctsTypos && profile.correctsKeySequence;
+    this.edgeReader = new EdgeReader(this.vertices, profile);
   }
 
   truncateKeys(keyCount: number): void {
@@ -51,7 +69,7 @@ export class SyllableGraph {
     this.vertices.length = this.vertexIndexes[keyCount] + 1;
   }
 
-  /** A key that `isSuspect` is also read as an abbreviation and as a typo. */
+  /** A key that `isSuspect` is also read as an abbreviation and as every kind of typo. */
   appendKey(press: KeyPress, isSuspect: boolean): void {
     const { key, lock } = press;
     const keyCount = this.keys.push(key);
@@ -60,17 +78,22 @@ export class SyllableGraph {
       this.vertexIndexes.push(0);
       return;
     }
-    const vertex = createVertex(keyCount, isSuspect);
+    const vertex = createVertex(
+      keyCount,
+      isSuspect,
+      this.correctsTypos &&
+        this.profile.correctsKeySequence &&
+        (isSuspect || keyCount <= FIRST_WORD_KEY_COUNT),
+    );
     if (key === SEPARATOR_KEY) {
-      vertex.edges = [
-        ...this.getVertex(keyCount - 1).edges,
-        ...this.listCompletionEdges(keyCount - 1),
-      ];
+      vertex.edges = this.getVertex(keyCount - 1).edges.concat(
+        this.listCompletionEdges(keyCount - 1),
+      );
     } else if (lock === null) {
       this.advanceCursors(vertex, press);
-      // A correction is cheap to rule out beside a whole syllable, and is not needed beside an unfinished one.
+      // A correction is cheap to rule out beside a whole syllable, and is seldom needed beside an unfinished one.
       if (isSuspect || vertex.cursors.some(isWholeSyllable)) {
-        this.addEdges(vertex, keyCount);
+        vertex.edges = this.edgeReader.readEdges(vertex, keyCount);
       }
     } else if (keyCount === lock.start + lock.spelling.length) {
       const start = this.vertexIndexes[lock.start];
@@ -87,8 +110,8 @@ export class SyllableGraph {
     this.vertexIndexes.push(this.vertices.push(vertex) - 1);
   }
 
-  getVertex(keyCount: number): Vertex {
-    return this.vertices[this.vertexIndexes[keyCount]];
+  listCompletionEdges(keyCount: number): Edge[] {
+    return this.edgeReader.readCompletionEdges(this.getVertex(keyCount));
   }
 
   /** Whether the keys after the first `keyCount` spell a syllable exactly. */
@@ -113,37 +136,8 @@ export class SyllableGraph {
     return false;
   }
 
-  /** The readings of the spellings that are unfinished after `keyCount` keys. */
-  listCompletionEdges(keyCount: number): Edge[] {
-    const { completionPenalty, completionPenaltyPerKey } = this.profile;
-    const maxPenalty = Math.min(
-      completionPenalty,
-      completionPenaltyPerKey * keyCount,
-    );
-    const { cursors, isSuspect } = this.getVertex(keyCount);
-    const edges: Edge[] = [];
-    for (const cursor of cursors) {
-      const { start, node } = cursor;
-      const abbreviationPenalty = node.isAbbreviation
-        ? this.getPenalty('abbreviation', start)
-        : Infinity;
-      const hasEqualEdge = isSuspect && abbreviationPenalty <= maxPenalty;
-      if (
-        cursor.penalty === 0 &&
-        !hasEqualEdge &&
-        node.getCompletions().length > 0
-      ) {
-        const penalty = Math.min(abbreviationPenalty, maxPenalty);
-        edges.push({
-          start,
-          syllables: node.getCompletions(),
-          penalty,
-          isExact: false,
-          keyCount,
-        });
-      }
-    }
-    return edges;
+  private getVertex(keyCount: number): Vertex {
+    return this.vertices[this.vertexIndexes[keyCount]];
   }
 
   /** The cursors after `keyCount` keys, with the one that starts there. */
@@ -157,143 +151,56 @@ export class SyllableGraph {
   }
 
   private advanceCursors(
-    { keyCount, isSuspect, cursors }: Vertex,
+    { keyCount, isSuspect, correctsKeySequence, cursors }: Vertex,
     press: KeyPress,
   ): void {
     const { key } = press;
-    const previousKey = this.keys[keyCount - 2] ?? SEPARATOR_KEY;
-
-    const triesKeySequence = this.correctsKeySequence && isSuspect;
+    const previousKey: string | undefined = this.keys[keyCount - 2];
     for (const cursor of this.listCursors(keyCount - 1)) {
-      const { start, node, penalty } = cursor;
-      const child = node.getChildren().get(key);
-      if (child !== undefined) {
-        cursors.push({ start, node: child, penalty });
-      }
-      if (this.correctsTypos && penalty === 0) {
+      advanceCursor(cursors, cursor, key);
+      if (this.correctsTypos && cursor.penalty === 0) {
         addSubstitutions(cursors, cursor, press, isSuspect);
-      }
-      if (triesKeySequence && penalty === 0) {
-        addOmissions(cursors, cursor, key);
-        if (key === previousKey && start !== this.vertexIndexes[keyCount - 1]) {
-          cursors.push({ start, node, penalty: DOUBLED_KEY_PENALTY });
+        const isInsideSyllable =
+          cursor.start !== this.vertexIndexes[keyCount - 1];
+        if (correctsKeySequence && (isSuspect || isInsideSyllable)) {
+          addOmissions(cursors, cursor, key);
+        }
+        if (correctsKeySequence && isInsideSyllable && key === previousKey) {
+          addDoubling(cursors, cursor);
         }
       }
     }
-    if (
-      triesKeySequence &&
-      previousKey !== key &&
-      previousKey !== SEPARATOR_KEY
-    ) {
-      this.addSwaps(cursors, keyCount, key, previousKey);
+    if (correctsKeySequence && canSwapKeys(previousKey, key)) {
+      this.addSwaps(cursors, keyCount, key, previousKey, isSuspect);
     }
   }
 
-  /** Reads `firstKey` before `secondKey`, within a syllable or, through a vertex of its own, across two. */
+  /** Reads `firstKey` before `secondKey`: within a syllable and, through a vertex of its own, across two. */
   private addSwaps(
     cursors: Cursor[],
     keyCount: number,
     firstKey: string,
     secondKey: string,
+    crossesSyllables: boolean,
   ): void {
-    const middle = createVertex(keyCount, false, true);
-    for (const { start, node, penalty } of this.listCursors(keyCount - 2)) {
-      const child =
-        penalty === 0 ? node.getChildren().get(firstKey) : undefined;
-      if (child !== undefined) {
-        middle.cursors.push({
-          start,
-          node: child,
-          penalty: SWAPPED_KEYS_PENALTY,
-        });
-        const grandchild = child.getChildren().get(secondKey);
-        if (grandchild !== undefined) {
-          cursors.push({
-            start,
-            node: grandchild,
-            penalty: SWAPPED_KEYS_PENALTY,
-          });
-        }
+    const middle = createVertex(keyCount);
+    middle.isInsideSwap = true;
+    for (const cursor of this.listCursors(keyCount - 2)) {
+      if (cursor.penalty === 0) {
+        addEarlyKey(middle.cursors, cursor, firstKey);
       }
     }
-    this.addEdges(middle, keyCount - 1);
-    const node = this.trie.getRoot().getChildren().get(secondKey);
-    if (middle.edges.length > 0 && node !== undefined) {
-      // The edges into `middle` carry the penalty; the nominal one here marks the cursor as corrected.
-      cursors.push({ start: this.vertices.push(middle) - 1, node, penalty: 1 });
-    }
-  }
-
-  private addEdges(
-    { cursors, edges, isSuspect }: Vertex,
-    keyCount: number,
-  ): void {
-    for (const cursor of cursors) {
-      const { start, node } = cursor;
-      const isUncorrected = cursor.penalty === 0;
-      for (const { kind, syllables } of node.groups) {
-        if (
-          kind === 'normal' ||
-          (isUncorrected && (isSuspect || kind !== 'abbreviation'))
-        ) {
-          const penalty = cursor.penalty + this.getPenalty(kind, start);
-          insertEdge(edges, {
-            start,
-            syllables,
-            penalty,
-            isExact: penalty === 0 || kind === 'fuzzy',
-            keyCount,
-          });
-        }
-      }
-      if (
-        this.correctsKeySequence &&
-        isSuspect &&
-        isUncorrected &&
-        !node.isAbbreviation
-      ) {
-        const syllables = node.getNextKeyCompletions();
-        insertEdge(edges, {
-          start,
-          syllables,
-          penalty: OMITTED_KEY_PENALTY,
-          isExact: false,
-          keyCount,
-        });
+    middle.cursors.forEach(cursor => advanceCursor(cursors, cursor, secondKey));
+    if (crossesSyllables) {
+      middle.edges = this.edgeReader.readEdges(middle, keyCount - 1);
+      if (middle.edges.length > 0) {
+        const start = this.vertices.push(middle) - 1;
+        advanceCursor(
+          cursors,
+          { start, node: this.trie.getRoot(), penalty: NOMINAL_PENALTY },
+          secondKey,
+        );
       }
     }
-  }
-
-  private getPenalty(kind: SpellingKind, start: number): number {
-    switch (kind) {
-      case 'normal':
-        return 0;
-      case 'fuzzy':
-        return FUZZY_PENALTY;
-      case 'correction':
-        return LISTED_CORRECTION_PENALTY;
-      case 'abbreviation':
-        if (start === 0) {
-          return this.profile.abbreviationPenalty - FIRST_ABBREVIATION_BONUS;
-        }
-        return this.vertices[start].edges[0]?.isExact === false
-          ? REPEATED_ABBREVIATION_PENALTY
-          : this.profile.abbreviationPenalty;
-    }
-  }
-}
-
-function isWholeSyllable({ node, penalty }: Cursor): boolean {
-  return penalty === 0 && node.groups.length > (node.isAbbreviation ? 1 : 0);
-}
-
-/** Keeps `edges` sorted by penalty. */
-function insertEdge(edges: Edge[], edge: Edge): void {
-  if (edge.syllables.length > 0) {
-    let index = edges.length;
-    for (; index > 0 && edges[index - 1].penalty > edge.penalty; index--) {
-      edges[index] = edges[index - 1];
-    }
-    edges[index] = edge;
   }
 }

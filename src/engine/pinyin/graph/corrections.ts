@@ -1,15 +1,17 @@
+import { SEPARATOR_KEY } from '../../InputEngine';
 import type { Cursor, KeyPress } from './graphTypes';
 import { getNeighbors, getSubstitutionPenalty } from './substitutions';
 
-export const DOUBLED_KEY_PENALTY = 60;
+const DOUBLED_KEY_PENALTY = 60;
 export const OMITTED_KEY_PENALTY = 70;
-export const SWAPPED_KEYS_PENALTY = 70;
+const SWAPPED_KEYS_PENALTY = 70;
 
 /** The dearest substitutions that are tried for any key, and for a suspect one. */
 const MAX_SUBSTITUTION_PENALTY = 70;
 const MAX_SUSPECT_SUBSTITUTION_PENALTY = 110;
 
-/** Adds to `cursors` what `cursor` becomes when `press` was meant as a key next to it. */
+// Each function adds to `cursors` what an uncorrected cursor becomes under one kind of typo.
+
 export function addSubstitutions(
   cursors: Cursor[],
   { start, node }: Cursor,
@@ -20,10 +22,14 @@ export function addSubstitutions(
     ? MAX_SUSPECT_SUBSTITUTION_PENALTY
     : MAX_SUBSTITUTION_PENALTY;
   const children = node.getChildren();
-  for (const neighbor of getNeighbors(press.key)) {
-    const child = children.get(neighbor.key);
+  const neighbors = getNeighbors(press.key);
+  for (let index = 0, count = neighbors.length; index < count; index++) {
+    const child = children.get(neighbors[index].key);
     if (child !== undefined) {
-      const penalty = getSubstitutionPenalty(neighbor, press.touchOffset);
+      const penalty = getSubstitutionPenalty(
+        neighbors[index],
+        press.touchOffset,
+      );
       if (penalty <= maxPenalty) {
         cursors.push({ start, node: child, penalty });
       }
@@ -31,7 +37,7 @@ export function addSubstitutions(
   }
 }
 
-/** Adds to `cursors` what `cursor` becomes when a key was left out before `key`. */
+/** A key was left out before `key`. */
 export function addOmissions(
   cursors: Cursor[],
   { start, node }: Cursor,
@@ -43,4 +49,32 @@ export function addOmissions(
       cursors.push({ start, node: child, penalty: OMITTED_KEY_PENALTY });
     }
   });
+}
+
+/** The cursor's last key was typed again. */
+export function addDoubling(cursors: Cursor[], { start, node }: Cursor): void {
+  cursors.push({ start, node, penalty: DOUBLED_KEY_PENALTY });
+}
+
+export function canSwapKeys(
+  firstKey: string | undefined,
+  secondKey: string,
+): firstKey is string {
+  return (
+    firstKey !== undefined &&
+    firstKey !== secondKey &&
+    firstKey !== SEPARATOR_KEY
+  );
+}
+
+/** `key` was typed after the key that it should precede. */
+export function addEarlyKey(
+  cursors: Cursor[],
+  { start, node }: Cursor,
+  key: string,
+): void {
+  const child = node.getChildren().get(key);
+  if (child !== undefined) {
+    cursors.push({ start, node: child, penalty: SWAPPED_KEYS_PENALTY });
+  }
 }

@@ -39,8 +39,10 @@ export interface Cursor {
 export interface Vertex {
   /** The number of keys that it depends on. */
   keyCount: number;
-  /** True when its key is also read as an abbreviation and as a typo. */
+  /** True when its key is also read as an abbreviation and as every kind of typo. */
   isSuspect: boolean;
+  /** True when its key is also read as following an omitted key, as doubled and as swapped. */
+  correctsKeySequence: boolean;
   /** True when it lies between two swapped keys, and so between no two keys as they were typed. */
   isInsideSwap: boolean;
   /** The edges that end here, by penalty. */

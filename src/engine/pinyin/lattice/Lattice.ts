@@ -5,10 +5,7 @@ import { SyllableGraph } from '../graph/SyllableGraph';
 import { ColumnBuilder, createRootMatch } from './ColumnBuilder';
 import {
   EMPTY_COLUMN,
-  countSyllables,
   getBestCost,
-  isInitialState,
-  type Arc,
   type Column,
   type SearchResources,
   type State,
@@ -18,10 +15,6 @@ import {
 const SUSPECT_KEY_COUNT = 5;
 /** The keys that are then read again. */
 const REREAD_KEY_COUNT = 7;
-/** A poor reading of up to this many keys may be one mistyped word. */
-const MAX_WORD_KEY_COUNT = 9;
-/** What the third and each further syllable of such a reading may add. */
-const EXTRA_SYLLABLE_COST = 36;
 
 interface KeyRecord {
   press: KeyPress;
@@ -31,13 +24,6 @@ interface KeyRecord {
   cost: number;
   /** The words that end in an unfinished syllable here. */
   completions: Column;
-}
-
-function countPathSyllables({ match, previous }: Arc): number {
-  return (
-    countSyllables(match) +
-    (isInitialState(previous) ? 0 : countPathSyllables(previous.arcs[0]))
-  );
 }
 
 function isSamePress(left: KeyPress, right: KeyPress): boolean {
@@ -138,25 +124,17 @@ export class Lattice {
     }
   }
 
+  /** Whether the keys up to `index` have no reading, a costly one, or one that ends in a correction. */
   private isSuspect(index: number): boolean {
     const { records } = this;
-    const { suspectCost, suspectWordCost } = this.resources.profile;
-    const { cost, completions } = records[index];
+    const { cost } = records[index];
     const earlierCost =
       index < SUSPECT_KEY_COUNT ? 0 : records[index - SUSPECT_KEY_COUNT].cost;
-    if (cost === Infinity || cost - earlierCost > suspectCost) {
-      return true;
-    }
-    const { states } = this.getColumn(index + 1);
-    const [arc] = (states[0] ?? completions.states[0]).arcs;
-    if (states.length > 0 && arc.match.edge?.isExact === false) {
-      return true;
-    }
-    const syllableCount =
-      index < MAX_WORD_KEY_COUNT ? countPathSyllables(arc) : 0;
+    const state: State | undefined = this.getColumn(index + 1).states[0];
     return (
-      syllableCount > 1 &&
-      cost > suspectWordCost + (syllableCount - 2) * EXTRA_SYLLABLE_COST
+      cost === Infinity ||
+      cost - earlierCost > this.resources.profile.suspectCost ||
+      (state?.cost === cost && state.arcs[0].match.edge?.isExact === false)
     );
   }
 
@@ -176,16 +154,11 @@ export class Lattice {
   private completeSyllables(record: KeyRecord): void {
     const keyCount = this.records.length;
     const bestCost = getBestCost(this.getColumn(keyCount));
-    record.completions = this.buildColumn(
-      this.graph.listCompletionEdges(keyCount),
-      true,
-      bestCost,
-    );
-    const [state] = record.completions.states;
+    const edges = this.graph.listCompletionEdges(keyCount);
+    record.completions = this.buildColumn(edges, true, bestCost);
+    const state: State | undefined = record.completions.states[0];
     const completionCost =
-      state === undefined
-        ? Infinity
-        : state.cost - (state.arcs[0].match.edge?.penalty ?? 0);
+      state === undefined ? Infinity : state.cost - edges[0].penalty;
     record.cost = Math.min(bestCost, completionCost);
   }
 
