@@ -34,6 +34,7 @@ const SCENES: Record<string, Scene> = {
   async compositionCaret(phone) {
     await phone.typeKeys('nihaoshijie');
     await tapControls(phone, 'composition');
+    await phone.keyboard.getByTestId('composition-editor').waitFor();
   },
   async alternates(phone) {
     await pressKeys(phone, 'u');

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import type { LayoutKey } from '../storage/models';
 import { Bar } from './bar/Bar';
 import {
@@ -14,7 +14,6 @@ import {
   EMOJI_SEARCH_BAR_HEIGHT,
   EmojiSearchBar,
 } from './emoji/EmojiSearchBar';
-import { useKeyboardRuntime } from './KeyboardRuntime';
 import { KeysArea } from './keys/KeysArea';
 import { KeySurface } from './keys/KeySurface';
 import { CandidatePanel } from './panels/CandidatePanel';
@@ -29,6 +28,7 @@ import {
   useViewState,
 } from './Surface';
 import { ToolPanel } from './tools/ToolPanel';
+import { useHostUpdates } from './useHostUpdates';
 import { useMetrics } from './useMetrics';
 import { usePalette } from './usePalette';
 import { useToolsState } from './useToolsState';
@@ -78,7 +78,7 @@ function Panel({ id }: { id: VisiblePanel }) {
 
 /** Everything above the bar grows upward, so the keys keep their position on the screen. */
 function KeyboardStack({ customKeys }: KeyboardProps) {
-  const { host } = useKeyboardRuntime().services;
+  const [frame, setFrame] = useState<LayoutRectangle>();
   const { background } = usePalette();
   const { barHeight, keysHeight } = useMetrics();
   const panel = useVisiblePanel();
@@ -96,12 +96,14 @@ function KeyboardStack({ customKeys }: KeyboardProps) {
     keysHeight;
   const hasBar = panel === null || !PANELS_WITHOUT_BAR.includes(panel);
 
-  useEffect(() => host.setHeight(height), [host, height]);
-  useEffect(() => host.setBackgroundColor(background), [host, background]);
-  useEffect(() => host.notifyReady(), [host]);
+  useHostUpdates(height, background);
 
   return (
-    <View testID="keyboard" style={{ height, backgroundColor: background }}>
+    <View
+      testID="keyboard"
+      onLayout={event => setFrame(event.nativeEvent.layout)}
+      style={{ height, backgroundColor: background }}
+    >
       {notice && <NoticeStrip {...notice} />}
       <BufferPanel />
       {isSearching && <EmojiSearchBar />}
@@ -109,7 +111,7 @@ function KeyboardStack({ customKeys }: KeyboardProps) {
       {hasBar && <Bar showsSuggestions={panel === null} />}
       {panel === null ? (
         <KeysArea>
-          <KeySurface customKeys={customKeys} keyboardHeight={height} />
+          <KeySurface customKeys={customKeys} keyboardFrame={frame} />
         </KeysArea>
       ) : (
         <View style={[styles.panel, !hasBar && styles.panelWithoutBar]}>

@@ -42,8 +42,7 @@ export const panelStrings = defineStrings({
       large: 'Height: tall',
     },
     hapticsNeedFullAccess: 'Haptics need Full Access',
-    fullAccessSteps:
-      'Allow it in Settings › General › Keyboard › Keyboards › Tuiqiao.',
+    fullAccessSteps: 'Allow it in Settings › Tuiqiao › Keyboards.',
   },
   'zh-Hans': {
     symbolCategories: {
@@ -81,8 +80,7 @@ export const panelStrings = defineStrings({
     hide: '收起键盘',
     heights: { small: '高度：低', medium: '高度：中', large: '高度：高' },
     hapticsNeedFullAccess: '按键振动需要完全访问权限',
-    fullAccessSteps:
-      '请前往“设置 › 通用 › 键盘 › 键盘 › 推敲输入法”，打开“允许完全访问”。',
+    fullAccessSteps: '请前往“设置 › 推敲输入法 › 键盘”，打开“允许完全访问”。',
   },
   'zh-Hant': {
     symbolCategories: {
@@ -121,6 +119,6 @@ export const panelStrings = defineStrings({
     heights: { small: '高度：低', medium: '高度：中', large: '高度：高' },
     hapticsNeedFullAccess: '按鍵震動需要完整取用權限',
     fullAccessSteps:
-      '請前往「設定 › 一般 › 鍵盤 › 鍵盤 › 推敲輸入法」，開啟「允許完整取用」。',
+      '請前往「設定 › 推敲輸入法 › 鍵盤」，開啟「允許完整取用」。',
   },
 });

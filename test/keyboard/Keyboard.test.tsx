@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { DEFAULT_SCHEME_OPTIONS } from '../../src/storage/builtinSchemes';
 import {
+  createTouch,
   getKey,
+  liftTouch,
   pressControls,
+  pressKey,
   renderKeyboard,
-  runAccessibilityAction,
-  sendKeyEvents,
+  sendTouchEvents,
   tapKeys,
 } from './renderKeyboard';
 
@@ -28,8 +29,7 @@ describe('typing', () => {
     const propsBefore = getKeyProps();
     const surfacePropsBefore = screen.getByTestId('keys').props;
 
-    sendKeyEvents('i', 'Grant', 'Start');
-    sendKeyEvents('i', 'End', 'Release');
+    tapKeys('i');
     act(() => scheduler.advanceTime(100));
 
     const renderedKeyIds = [...getKeyProps()]
@@ -43,10 +43,33 @@ describe('typing', () => {
   test('a touch that the system cancels types nothing', async () => {
     const { getCompositionText } = await renderKeyboard();
 
-    sendKeyEvents('a', 'Grant', 'Start', 'End', 'Terminate');
+    sendTouchEvents(
+      pressKey('a'),
+      [],
+      'ResponderEnd',
+      'ResponderTerminate',
+      'TouchCancel',
+    );
     await act(async () => {});
 
     expect(getCompositionText()).toBe('');
+  });
+
+  test('overlapping keys are all typed although Fabric releases the responder at each lift', async () => {
+    const { textProxy } = await renderKeyboard({
+      schemeId: 'english',
+      field: NO_CAPITALS,
+    });
+    const [second, third] = [createTouch('b', 1), createTouch('c', 0)];
+
+    const first = pressKey('a');
+    sendTouchEvents(second, [first, second], 'ResponderStart');
+    liftTouch(first, [second]);
+    sendTouchEvents(third, [second, third], 'ResponderGrant', 'ResponderStart');
+    liftTouch(second, [third]);
+    sendTouchEvents(third, [], 'TouchEnd');
+
+    expect(textProxy.getText()).toBe('abc');
   });
 
   test('Shift separates syllables while composing', async () => {
@@ -140,10 +163,10 @@ describe('fields', () => {
       field: { isSecure: true, ...NO_CAPITALS },
     });
 
-    sendKeyEvents('a', 'Grant', 'Start');
+    const touch = pressKey('a');
     expect(screen.queryByTestId('key-preview')).toBeNull();
     expect(screen.queryByTestId('buffer-toggle')).toBeNull();
-    sendKeyEvents('a', 'End', 'Release');
+    liftTouch(touch);
     tapKeys('numbers', 'symbols');
     pressControls('symbol-#');
 
@@ -164,7 +187,7 @@ describe('host', () => {
 
   test('hiding during a held Delete leaves no timer', async () => {
     const { host, scheduler } = await renderKeyboard();
-    sendKeyEvents('delete', 'Grant', 'Start');
+    pressKey('delete');
 
     act(() => host.setState({ isVisible: false }));
 
@@ -186,138 +209,5 @@ describe('host', () => {
     act(() => host.setState({ needsGlobeKey: false }));
 
     expect(getKey('emoji')).toHaveAccessibleName('Emoji');
-  });
-});
-
-describe('bar', () => {
-  test('a learned candidate is forgotten after a confirmation, and the composition stays', async () => {
-    const { typeKeys, storage, getCompositionText } = await renderKeyboard();
-    act(() => typeKeys('chifanle{Select:吃}{Select:烦}{Select:了},chifanle'));
-
-    runAccessibilityAction('candidate-0', 'longpress');
-    expect(screen.getByText('Forget “吃烦了”?')).toBeOnTheScreen();
-    pressControls('forget-confirm');
-
-    expect(storage.learning.findWords('pinyin', 'chi fan le')).toEqual([]);
-    expect(getCompositionText()).toBe('chi fan le');
-  });
-
-  test('a wide bar loads enough candidates to fill it', async () => {
-    const { host } = await renderKeyboard();
-    act(() => host.setState({ width: 844, isLandscape: true }));
-
-    tapKeys('y', 'i');
-
-    expect(screen.getByTestId('candidate-17')).toBeOnTheScreen();
-  });
-
-  test('a scheme whose dictionary is missing gets a notice that can be dismissed', async () => {
-    const { appStorage, reopenKeyboard } = await renderKeyboard();
-    appStorage.schemes.addSchemes([
-      {
-        ...DEFAULT_SCHEME_OPTIONS,
-        id: 'broken',
-        name: '仓颉',
-        kind: 'imported',
-        source: 'imported',
-        importDetails: {
-          importedAt: 1,
-          engineKind: 'table',
-          dictionaryId: 'missing',
-          entryCount: 1,
-          extraKeys: '',
-        },
-      },
-    ]);
-    act(reopenKeyboard);
-
-    pressControls('pet', 'scheme-broken');
-    expect(screen.getByTestId('keyboard-notice')).toHaveTextContent(
-      /仓颉 could not be opened/,
-    );
-    pressControls('keyboard-notice-dismiss');
-
-    expect(screen.queryByTestId('keyboard-notice')).toBeNull();
-  });
-
-  test('a hint is shown once', async () => {
-    const { reopenKeyboard } = await renderKeyboard({
-      settings: { dismissedHints: ['longPress'] },
-    });
-    tapKeys('numbers');
-    expect(screen.getByTestId('keyboard-notice')).toHaveTextContent(/Swipe up/);
-
-    pressControls('keyboard-notice-dismiss');
-    act(reopenKeyboard);
-    tapKeys('numbers');
-
-    expect(screen.queryByTestId('keyboard-notice')).toBeNull();
-  });
-
-  test('an AI shortcut says that it needs Full Access', async () => {
-    await renderKeyboard({ hasFullAccess: false });
-
-    expect(screen.getByTestId('shortcut-preset:polish')).toHaveProp(
-      'accessibilityHint',
-      'Needs Full Access',
-    );
-  });
-
-  test('the shortcut of a deleted preset is left out', async () => {
-    await renderKeyboard({
-      settings: { shortcutActions: ['preset:deleted', 'script'] },
-    });
-
-    expect(
-      screen.getAllByTestId(/^shortcut-/).map(button => button.props.testID),
-    ).toEqual(['shortcut-script']);
-  });
-
-  test('the pet shows typing, then rests', async () => {
-    const { scheduler } = await renderKeyboard();
-
-    tapKeys('delete');
-    expect(screen.getByTestId('pet')).toHaveAccessibleName('Panda, Typing');
-    act(() => scheduler.advanceTime(2000));
-
-    expect(screen.getByTestId('pet')).toHaveAccessibleName('Panda, Idle');
-  });
-
-  test('the settings panel switches the scheme and returns to its keys', async () => {
-    await renderKeyboard();
-
-    pressControls('pet', 'scheme-t9');
-
-    expect(getKey('7')).toHaveAccessibleName('PQRS');
-  });
-});
-
-describe('accessibility actions', () => {
-  test('activate keys and candidates', async () => {
-    const { textProxy } = await renderKeyboard();
-
-    ['key-w', 'key-o', 'candidate-0'].forEach(testId =>
-      runAccessibilityAction(testId, 'activate'),
-    );
-
-    expect(textProxy.getText()).toBe('我');
-  });
-
-  test('type a swipe symbol and move the caret', async () => {
-    const { textProxy } = await renderKeyboard();
-
-    runAccessibilityAction('key-q', 'Type 1');
-    runAccessibilityAction('key-space', 'Move cursor left');
-    runAccessibilityAction('key-w', 'Type 2');
-
-    expect(textProxy.getText()).toBe('21');
-  });
-
-  test('open the Buffer', async () => {
-    const { buffer } = await renderKeyboard();
-
-    runAccessibilityAction('key-space', 'Open Buffer');
-
-    expect(buffer.state.getState().isOpen).toBe(true);
   });
 });

@@ -10,33 +10,57 @@ const KEYS_PAGE_Y = 52;
 
 export const getKey = (keyId: string) => screen.getByTestId(`key-${keyId}`);
 
-/** Sends responder events, in order, for one finger on the centre of a key. */
-export function sendKeyEvents(keyId: string, ...eventNames: string[]) {
+/** A finger on the centre of a key. */
+export function createTouch(keyId: string, identifier = 0) {
   const { x, y } = getCenter(
     StyleSheet.flatten(getKey(keyId).props.style) as Frame,
   );
-  const touch = {
-    identifier: 0,
+  return {
+    identifier,
     locationX: x,
     locationY: y,
     pageX: x,
     pageY: y + KEYS_PAGE_Y,
   };
+}
+
+type Touch = ReturnType<typeof createTouch>;
+
+/** Calls the keys' handlers, in order, for `touch`. `touches` are all the fingers that are down. */
+export function sendTouchEvents(
+  touch: Touch,
+  touches: Touch[],
+  ...eventNames: string[]
+) {
   const handlers = screen.getByTestId('keys').props;
-  act(() =>
-    eventNames.forEach(name =>
-      handlers[`onResponder${name}`]({
-        nativeEvent: { changedTouches: [touch] },
-        preventDefault() {},
-      }),
-    ),
+  const event = {
+    nativeEvent: { changedTouches: [touch], touches },
+    preventDefault() {},
+  };
+  act(() => eventNames.forEach(name => handlers[`on${name}`](event)));
+}
+
+export function pressKey(keyId: string): Touch {
+  const touch = createTouch(keyId);
+  sendTouchEvents(touch, [touch], 'ResponderGrant', 'ResponderStart');
+  return touch;
+}
+
+export function liftTouch(touch: Touch, remainingTouches: Touch[] = []) {
+  sendTouchEvents(
+    touch,
+    remainingTouches,
+    'ResponderEnd',
+    'ResponderRelease',
+    'TouchEnd',
   );
 }
 
 export function tapKeys(...keyIds: string[]) {
-  keyIds.forEach(keyId =>
-    sendKeyEvents(keyId, 'Grant', 'Start', 'End', 'Release'),
-  );
+  keyIds.forEach(keyId => {
+    const touch = pressKey(keyId);
+    liftTouch(touch);
+  });
 }
 
 export function runAccessibilityAction(testId: string, actionName: string) {

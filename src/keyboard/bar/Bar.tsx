@@ -63,7 +63,7 @@ function ExpandedHeader() {
   );
 }
 
-/** Both halves stay mounted, so that the first key of a word creates few views. */
+/** Both halves stay mounted, so that switching between them renders little. */
 function TypingBar({
   textSize,
   showsSuggestions,

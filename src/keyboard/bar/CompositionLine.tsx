@@ -76,6 +76,7 @@ export const CompositionLine = memo(function CompositionLineView() {
     <View style={styles.row}>
       <View style={styles.clip}>
         <Pressable
+          android_disableSound
           ref={lineRef}
           testID="composition"
           role="button"

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStrings } from '../../hooks/useStrings';
 import { barStrings } from '../../localization/barStrings';
 import { commonStrings } from '../../localization/commonStrings';
@@ -13,6 +14,11 @@ export function ForgetPrompt({ index }: { index: number }) {
   const strings = useStrings(barStrings);
   const { cancel } = useStrings(commonStrings);
 
+  const question = strings.forgetQuestion(
+    session.composition.getState().candidates[index].text,
+  );
+  useAnnouncement(question);
+
   function forgetCandidate() {
     view.setForgetIndex(-1);
     view.markHintSeen('forgetWord');
@@ -22,14 +28,11 @@ export function ForgetPrompt({ index }: { index: number }) {
   return (
     <>
       <KeyboardText
-        role="alert"
         numberOfLines={1}
         ellipsizeMode="middle"
         style={styles.question}
       >
-        {strings.forgetQuestion(
-          session.composition.getState().candidates[index].text,
-        )}
+        {question}
       </KeyboardText>
       <KeyboardButton
         testID="forget-cancel"

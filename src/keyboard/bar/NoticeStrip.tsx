@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useStrings } from '../../hooks/useStrings';
 import { barStrings } from '../../localization/barStrings';
@@ -50,6 +51,7 @@ export function useNotice(): Notice | null {
 export function NoticeStrip({ text, isError, dismiss }: Notice) {
   const palette = usePalette();
   const strings = useStrings(commonStrings);
+  useAnnouncement(text);
   const color = isError ? palette.errorText : palette.accentText;
   return (
     <View
@@ -65,7 +67,6 @@ export function NoticeStrip({ text, isError, dismiss }: Notice) {
         color={color}
       />
       <KeyboardText
-        role="alert"
         size={13}
         color={color}
         numberOfLines={2}

@@ -24,6 +24,7 @@ export const PetButton = memo(function PetButtonView() {
   const petState = toolStatus === 'idle' && isTyping ? 'typing' : toolStatus;
   return (
     <Pressable
+      android_disableSound
       testID="pet"
       role="button"
       aria-label={`${names[petId]}, ${states[petState]}`}

@@ -70,6 +70,7 @@ export function KeyboardButton({
   const isEmphasized = variant === 'primary' || variant === 'tinted';
   return (
     <Pressable
+      android_disableSound
       role="button"
       aria-label={label}
       aria-selected={isSelected}

@@ -1,10 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  View,
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-  type ViewProps,
-} from 'react-native';
+import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import type { CancelTimer } from '../../services/Scheduler';
 import { PRESSED_OPACITY } from '../../styles/keyboardMetrics';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
@@ -12,13 +7,17 @@ import type { Point } from '../layout/keyGeometry';
 import { useSurface } from '../Surface';
 import { LONG_PRESS_DELAY_MS } from '../touch/KeyTouch';
 import { useFeedback } from '../useFeedback';
+import {
+  getAccessibilityProps,
+  type LabelledAction,
+} from './getAccessibilityProps';
 
 const MAX_PRESS_DISTANCE = 24;
 const PRESSED_STYLE = { opacity: PRESSED_OPACITY };
 
 interface RolloverPressableProps extends ViewProps {
   onPress(): void;
-  longPress?: { label: string; run(): void };
+  longPress?: LabelledAction;
 }
 
 /**
@@ -31,7 +30,7 @@ export function RolloverPressable({
   style,
   ...viewProps
 }: RolloverPressableProps) {
-  const { scheduler } = useKeyboardRuntime().services;
+  const { scheduler, platform } = useKeyboardRuntime().services;
   const { responder } = useSurface();
   const feedback = useFeedback();
   const [isPressed, setIsPressed] = useState(false);
@@ -61,6 +60,10 @@ export function RolloverPressable({
   }
 
   function handleGrant({ nativeEvent }: GestureResponderEvent) {
+    // Android sends a further finger to the first finger's view, wherever it lands.
+    if (nativeEvent.touches.length > 1) {
+      return;
+    }
     press.current = {
       origin: { x: nativeEvent.pageX, y: nativeEvent.pageY },
       cancelLongPress:
@@ -94,25 +97,15 @@ export function RolloverPressable({
     completePress();
   }
 
-  function handleAction({ nativeEvent }: AccessibilityActionEvent) {
-    return nativeEvent.actionName === 'longpress'
-      ? longPress?.run()
-      : onPress();
-  }
-
   return (
     <View
       accessible
       role="button"
-      accessibilityActions={
-        longPress
-          ? [
-              { name: 'activate' },
-              { name: 'longpress', label: longPress.label },
-            ]
-          : [{ name: 'activate' }]
-      }
-      onAccessibilityAction={handleAction}
+      {...getAccessibilityProps(
+        platform,
+        onPress,
+        longPress ? [longPress] : [],
+      )}
       {...viewProps}
       style={[style, isPressed && PRESSED_STYLE]}
       onStartShouldSetResponder={() => true}

@@ -8,16 +8,19 @@ import {
   type KeyboardMetrics,
 } from '../../styles/keyboardMetrics';
 import type { KeyboardPalette } from '../../styles/KeyboardPalette';
+import { getAccessibilityProps } from '../components/getAccessibilityProps';
+import { useKeyboardRuntime } from '../KeyboardRuntime';
 import type { PositionedKey } from '../layout/keyGeometry';
 import { useMode, useSurface } from '../Surface';
 
-import { listAccessibilityActions } from './keyAccessibility';
+import type { KeyEvent } from '../touch/KeyEvent';
 import {
   getKeyAppearance,
   getKeyState,
   type KeyAppearance,
 } from './keyAppearance';
 import { KeyFace } from './KeyFace';
+import { listKeyGestures } from './listKeyGestures';
 
 /** While a chord is held, its keys are `held` and the keys that complete no chord are `unreachable`. */
 export type ChordRole = 'held' | 'unreachable' | 'none';
@@ -48,6 +51,7 @@ export const KeyCap = memo(function KeyCapView({
   metrics,
   palette,
 }: KeyCapProps) {
+  const { platform } = useKeyboardRuntime().services;
   const { tracker, actions } = useSurface();
   const strings = useStrings(keyStrings);
   const state = useMode(mode => getKeyState(key, mode));
@@ -62,20 +66,20 @@ export const KeyCap = memo(function KeyCapView({
     }),
     [key, state, strings, isHeldInChord],
   );
-  const accessibilityActions = useMemo(
-    () => listAccessibilityActions(key, state, strings),
-    [key, state, strings],
-  );
-
-  function runAction(actionName: string) {
-    const event = accessibilityActions.find(
-      action => action.name === actionName,
-    )?.event;
-    if (event !== undefined) {
+  const accessibilityProps = useMemo(() => {
+    function runEvent(event: KeyEvent) {
       actions.handleEvent({ type: 'touchDown', key });
       actions.handleEvent(event);
     }
-  }
+    return getAccessibilityProps(
+      platform,
+      () => runEvent({ type: 'tap', key }),
+      listKeyGestures(key, state, strings).map(([label, event]) => ({
+        label,
+        run: () => runEvent(event),
+      })),
+    );
+  }, [platform, actions, key, state, strings]);
 
   // The globe's system control carries its own accessibility.
   const isAccessible = key.type !== 'globe';
@@ -86,14 +90,10 @@ export const KeyCap = memo(function KeyCapView({
       aria-hidden={!isAccessible}
       accessibilityRole="keyboardkey"
       aria-label={appearance.accessibilityLabel}
-      accessibilityActions={accessibilityActions.map(({ name, label }) => ({
-        name,
-        label,
-      }))}
-      onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
-      // A key receives touches only while a screen reader runs, which activates it with a synthesized tap.
+      {...accessibilityProps}
+      // A key receives touches only while a screen reader runs, which may send a synthesized tap.
       onStartShouldSetResponder={() => true}
-      onResponderRelease={() => runAction('activate')}
+      onResponderRelease={accessibilityProps.onAccessibilityTap}
       style={[
         styles.cap,
         key.frame,

@@ -5,7 +5,7 @@ import {
   useRef,
   type ComponentRef,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { getChordKeys, getKeyHalf } from '../../engine/chord/chordKeys';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
@@ -23,12 +23,12 @@ import { useKeyLayout } from './useKeyLayout';
 
 interface KeySurfaceProps {
   customKeys?: readonly LayoutKey[];
-  /** The keyboard's height. The keys' page position changes with it. */
-  keyboardHeight: number;
+  /** The keys' page position changes with it. */
+  keyboardFrame?: LayoutRectangle;
 }
 
 /** All keys under one responder. */
-export function KeySurface({ customKeys, keyboardHeight }: KeySurfaceProps) {
+export function KeySurface({ customKeys, keyboardFrame }: KeySurfaceProps) {
   const { host, GlobeControl } = useKeyboardRuntime().services;
   const { tracker, responder, actions, view } = useSurface();
   const strings = useStrings(keyStrings);
@@ -50,7 +50,7 @@ export function KeySurface({ customKeys, keyboardHeight }: KeySurfaceProps) {
     surfaceRef.current?.measure((_x, _y, _width, _height, x, y) =>
       responder.setOrigin({ x, y }),
     );
-  }, [tracker, responder, keyboardHeight]);
+  }, [tracker, responder, keyboardFrame, metrics]);
   useEffect(() => {
     if (layout.acceptsChords) {
       view.offerHint('chord');

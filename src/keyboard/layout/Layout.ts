@@ -33,7 +33,7 @@ export interface KeyContent {
   alternates: readonly string[];
 }
 
-export interface KeyPlacement {
+interface KeyPlacement {
   /** In columns. */
   width: number;
   /** The empty columns before the key. */

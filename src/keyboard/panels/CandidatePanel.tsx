@@ -21,7 +21,7 @@ const PAGE_SIZE = 60;
 /** A two-character word fills one column. */
 const COLUMN_SAMPLE = { text: '词语', comment: '', isLearned: false };
 const SPELLING_COLUMN_WIDTH = 56;
-const SIDE_COLUMN_WIDTH = 70;
+const SIDE_COLUMN_WIDTH = 68;
 const LIST_PADDING = 4;
 
 /** Every candidate of the composition, loaded a page at a time. */

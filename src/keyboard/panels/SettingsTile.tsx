@@ -43,6 +43,7 @@ export function SettingsTile({
     : { fill: palette.panelFill, content: palette.text };
   return (
     <Pressable
+      android_disableSound
       testID={id}
       role={role}
       aria-label={label}

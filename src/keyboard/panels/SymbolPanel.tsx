@@ -120,6 +120,7 @@ export function SymbolPanel() {
             const size = symbol.length > 2 ? 14 : 19;
             return (
               <Pressable
+                android_disableSound
                 key={symbol}
                 testID={`symbol-${symbol}`}
                 role="button"

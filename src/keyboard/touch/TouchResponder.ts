@@ -1,7 +1,4 @@
-import type {
-  GestureResponderEvent,
-  GestureResponderHandlers,
-} from 'react-native';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
 import type { Point } from '../layout/keyGeometry';
 import type { TouchTracker } from './TouchTracker';
 
@@ -19,16 +16,19 @@ export class TouchResponder {
   private origin: Point | null = null;
   private endedFingers: Finger[] = [];
 
-  readonly handlers: GestureResponderHandlers = {
+  readonly handlers: ViewProps = {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderGrant: ({ nativeEvent }) => {
-      const [touch] = nativeEvent.changedTouches;
-      this.setOrigin({
-        x: touch.pageX - touch.locationX,
-        y: touch.pageY - touch.locationY,
-      });
-      this.cancelTouches();
+    onResponderGrant: ({ nativeEvent: { touches, changedTouches } }) => {
+      // Otherwise an earlier finger is still down, and only the responder was released.
+      if (touches.length <= changedTouches.length) {
+        const [touch] = changedTouches;
+        this.setOrigin({
+          x: touch.pageX - touch.locationX,
+          y: touch.pageY - touch.locationY,
+        });
+        this.cancelTouches();
+      }
       // Keeps a native ancestor from intercepting the touches.
       return true;
     },
@@ -36,24 +36,23 @@ export class TouchResponder {
       this.applyEnds();
       this.listFingers(event).forEach(finger => this.beginTouch(finger));
     },
-    onResponderMove: event => {
-      this.applyEnds();
-      this.listFingers(event).forEach(({ id, position }) =>
-        this.tracker.moveTouch(id, position),
-      );
-    },
+    onResponderMove: event => this.moveTouches(event),
     // A cancelled touch also sends this event, directly before `onResponderTerminate`, so an end waits for a microtask.
     onResponderEnd: event => {
-      this.applyEnds();
-      this.endedFingers = this.listFingers(event);
+      this.queueEnds(event);
       Promise.resolve().then(() => this.applyEnds());
     },
-    onResponderRelease: event => {
+    onResponderRelease: () => this.applyEnds(),
+    onResponderTerminate: () => this.cancelTouches(),
+    // Fabric releases the responder when any finger lifts, so the other fingers send only these. The tracker ignores a repeat.
+    onTouchMove: event => this.moveTouches(event),
+    onTouchEnd: event => {
       // The touch must not also press a view that replaces the keys.
       event.preventDefault();
+      this.queueEnds(event);
       this.applyEnds();
     },
-    onResponderTerminate: () => this.cancelTouches(),
+    onTouchCancel: () => this.cancelTouches(),
   };
 
   constructor(private readonly tracker: TouchTracker) {}
@@ -77,6 +76,18 @@ export class TouchResponder {
     }
   }
 
+  private moveTouches(event: GestureResponderEvent): void {
+    this.applyEnds();
+    this.listFingers(event).forEach(({ id, position }) =>
+      this.tracker.moveTouch(id, position),
+    );
+  }
+
+  private queueEnds(event: GestureResponderEvent): void {
+    this.applyEnds();
+    this.endedFingers = this.listFingers(event);
+  }
+
   private applyEnds(): void {
     this.endedFingers
       .splice(0)
@@ -93,9 +104,12 @@ export class TouchResponder {
     if (origin === null) {
       return [];
     }
-    return nativeEvent.changedTouches.map(({ identifier, pageX, pageY }) => ({
-      id: Number(identifier),
-      position: { x: pageX - origin.x, y: pageY - origin.y },
-    }));
+    return Array.from(
+      nativeEvent.changedTouches,
+      ({ identifier, pageX, pageY }) => ({
+        id: Number(identifier),
+        position: { x: pageX - origin.x, y: pageY - origin.y },
+      }),
+    );
   }
 }

@@ -4,17 +4,12 @@ import { listAlternates } from '../touch/alternates';
 import type { KeyEvent } from '../touch/KeyEvent';
 import type { KeyState } from './keyAppearance';
 
-interface KeyAccessibilityAction {
-  name: string;
-  label?: string;
-  event: KeyEvent;
-}
-
-function listGestures(
+/** The label and the event of each gesture on the key, for screen readers. */
+export function listKeyGestures(
   key: Key,
   state: KeyState,
   strings: KeyStrings,
-): [string, KeyEvent][] {
+): [label: string, event: KeyEvent][] {
   switch (key.type) {
     case 'space': {
       const isComposing = state === 'composing';
@@ -42,20 +37,4 @@ function listGestures(
         { type: 'alternate', text },
       ]);
   }
-}
-
-/** The tap, and an action for each gesture of the key. */
-export function listAccessibilityActions(
-  key: Key,
-  state: KeyState,
-  strings: KeyStrings,
-): KeyAccessibilityAction[] {
-  return [
-    { name: 'activate', event: { type: 'tap', key } },
-    ...listGestures(key, state, strings).map(([label, event]) => ({
-      name: label,
-      label,
-      event,
-    })),
-  ];
 }
