@@ -126,3 +126,13 @@ test('theme, height and one-handed mode change the preview and the keyboard', as
     ),
   ).toBe('fox');
 });
+
+test('the pinned keyboard collapses and expands', async ({ page }) => {
+  const preview = page.getByTestId('keyboard-preview');
+
+  await pressButtons(page, 'Appearance', 'Keyboard preview');
+  await expect(preview).toBeHidden();
+  await pressButtons(page, 'Keyboard preview');
+
+  await expect(preview).toBeVisible();
+});
