@@ -1,6 +1,9 @@
-import { VECTOR_LENGTH } from '../../../src/engine/pinyin/modelFormat';
+import * as modelFormat from '../../../src/engine/pinyin/modelFormat';
 import { createRandom } from '../../support/createRandom';
 import type { NgramTable } from './NgramTable';
+
+// A local binding: under tsx an imported one is a getter call, which makes training several times slower.
+const { VECTOR_LENGTH } = modelFormat;
 
 const EPOCH_COUNT = 6;
 /** The bigrams of one update. Each one's history, paired with the others' words, gives the negative samples. */

@@ -89,14 +89,8 @@ export class LanguageModel {
   }
 
   getCost(history: History, wordId: number): number {
-    const { bigrams, bigramStarts, trigrams, trigramStarts, wordCosts } =
-      this.sections;
-    const bigram = findElement(
-      bigrams,
-      bigramStarts[history.wordId],
-      bigramStarts[history.wordId + 1],
-      wordId,
-    );
+    const { bigrams, trigrams, trigramStarts, wordCosts } = this.sections;
+    const bigram = this.findBigram(history.wordId, wordId);
     if (bigram === NOT_FOUND) {
       return this.getBackoffCost(history) + wordCosts[wordId];
     }
@@ -135,14 +129,8 @@ export class LanguageModel {
 
   /** Like `getContextCost`, for a history of one word. */
   getBigramContextCost(previousWordId: number, wordId: number): number {
-    const { bigrams, bigramStarts, wordCosts, wordBackoffCosts } =
-      this.sections;
-    const bigram = findElement(
-      bigrams,
-      bigramStarts[previousWordId],
-      bigramStarts[previousWordId + 1],
-      wordId,
-    );
+    const { bigrams, wordCosts, wordBackoffCosts } = this.sections;
+    const bigram = this.findBigram(previousWordId, wordId);
     return bigram === NOT_FOUND
       ? wordBackoffCosts[previousWordId] - BACKOFF_COST_BIAS
       : (bigrams[bigram] & MAX_STORED_COST) - wordCosts[wordId];
@@ -188,6 +176,16 @@ export class LanguageModel {
       wordId,
       contextIndex: this.findContextIndex(previousWordId, wordId),
     };
+  }
+
+  private findBigram(previousWordId: number, wordId: number): number {
+    const { bigrams, bigramStarts } = this.sections;
+    return findElement(
+      bigrams,
+      bigramStarts[previousWordId],
+      bigramStarts[previousWordId + 1],
+      wordId,
+    );
   }
 
   /** Returns the longest word that ends `text`, unless the model prefers it split in two. */

@@ -19,11 +19,19 @@ const LOADED_WORD_COUNT = 600;
 /** The words are read again when learning has added this many, which bounds the heap. */
 const MAX_WORD_COUNT = 2000;
 
-/** A word's probability grows by `COUNT_WEIGHT` × its count ÷ (all counts + `COUNT_PRIOR`). */
-const COUNT_WEIGHT = 0.05;
+/** A word's unigram probability grows by `COUNT_WEIGHT` × its count ÷ (all counts + `COUNT_PRIOR`). */
+const COUNT_WEIGHT = 0.1;
 const COUNT_PRIOR = 1000;
 /** An explicit selection counts as this many more uses. */
 const SELECTION_COUNT = 3;
+
+interface LearnedScore {
+  cost: number;
+  /** How much less that is than the model's cost. */
+  gain: number;
+  /** True when neither the model nor the user has put the word after the previous one. */
+  isBackoff: boolean;
+}
 
 export interface RecentWord extends Word {
   /** The id of the text in the language model, once `entryCost` is known. */
@@ -83,17 +91,29 @@ export class LearnedWords {
     return this.nodes[node].words;
   }
 
-  /** The cost of `word` after `history`, with the user's own counts added to the model's probability. */
-  getCost(history: History, word: RecentWord): number {
+  /** Scores `word` after `history`, with the user's own counts added to the model's probability. */
+  scoreWord(history: History, word: RecentWord): LearnedScore {
+    const { model } = this;
     const entryCost = word.entryCost ?? this.resolveEntry(word);
+    const contextCost = model.getContextCost(history, word.wordId);
+    const backoffCost = model.getBackoffCost(history);
     const count = word.count + (word.selectionOrder > 0 ? SELECTION_COUNT : 0);
-    return convertProbabilityToCost(
-      convertCostToProbability(
-        entryCost + this.model.getContextCost(history, word.wordId),
-      ) +
-        (COUNT_WEIGHT * count) / (this.totalCount + COUNT_PRIOR) +
-        this.associations.getProbability(history.wordId, word.text),
+    const pairProbability = this.associations.getProbability(
+      history.wordId,
+      word.text,
     );
+    const modelCost = entryCost + contextCost;
+    const cost = convertProbabilityToCost(
+      convertCostToProbability(modelCost) +
+        (convertCostToProbability(backoffCost) * COUNT_WEIGHT * count) /
+          (this.totalCount + COUNT_PRIOR) +
+        pairProbability,
+    );
+    return {
+      cost,
+      gain: modelCost - cost,
+      isBackoff: contextCost === backoffCost && pairProbability === 0,
+    };
   }
 
   /** The stored words with this code, recent or not. */

@@ -10,7 +10,7 @@ const MAX_ASSOCIATION_COUNT = 3000;
 const WEIGHT = 0.15;
 const PRIOR = 5;
 /** Taken off each count: a pair that was typed once, perhaps by mistake, says little. */
-const DISCOUNT = 1;
+const DISCOUNT = 0.85;
 
 interface Followers {
   counts: Map<string, number>;
