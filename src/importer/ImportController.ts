@@ -8,7 +8,7 @@ import type { ImportServices } from './ImportServices';
 import { ImportTask } from './ImportTask';
 import type { SchemaChoice } from './rime/listSchemas';
 
-export type ImportStatus =
+type ImportStatus =
   | { kind: 'idle' | 'picking' | 'running' | 'cancelling' }
   | { kind: 'choosing'; choices: readonly SchemaChoice[] }
   | { kind: 'imported'; result: ImportResult }

@@ -2,7 +2,7 @@ import type { Scheme } from '../storage/models';
 import type { LineReport } from './LineReport';
 
 /** In the order in which a result lists them. */
-export const OMISSION_KINDS = [
+const OMISSION_KINDS = [
   'stockDictionary',
   'stockVocabulary',
   'missingReference',
@@ -12,7 +12,7 @@ export const OMISSION_KINDS = [
   'grammarModel',
 ] as const;
 
-export type OmissionKind = (typeof OMISSION_KINDS)[number];
+type OmissionKind = (typeof OMISSION_KINDS)[number];
 
 /** A part of a schema that was skipped, or for which a built-in part stands in. */
 export interface Omission {

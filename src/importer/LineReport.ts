@@ -10,7 +10,7 @@ export type SkipReason =
   | 'tooLong'
   | 'notEncodable';
 
-export interface SkippedLine {
+interface SkippedLine {
   fileName: string;
   /** Counted from 1, comments and blank lines included. */
   lineNumber: number;

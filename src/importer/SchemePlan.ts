@@ -6,7 +6,7 @@ import type { ImportTask } from './ImportTask';
 import type { LineReport } from './LineReport';
 import type { AlgebraRule } from './rime/algebra/parseRules';
 
-export interface EntrySource {
+interface EntrySource {
   /** The size of its files, which apportions the progress. */
   byteCount: number;
   readEntries(

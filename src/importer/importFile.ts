@@ -14,7 +14,7 @@ import { planTextScheme } from './text/planTextScheme';
 import { TextFile } from './TextFile';
 
 /** Resolves to the ids of the schemas to import. None cancels the import. */
-export type ChooseSchemas = (
+type ChooseSchemas = (
   choices: readonly SchemaChoice[],
 ) => Promise<readonly string[]>;
 

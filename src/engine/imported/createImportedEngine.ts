@@ -4,6 +4,7 @@ import type { Scheme, UserPhrase } from '../../storage/models';
 import type { LearningRepository } from '../../storage/repositories';
 import { SEPARATOR_KEY, type InputEngine } from '../InputEngine';
 import { PhoneticEngine } from '../pinyin/PhoneticEngine';
+import { NINE_KEY_PROFILE } from '../pinyin/searchProfiles';
 import { createTableEngine } from '../table/createTableEngine';
 import type { TableOptions } from '../table/TableOptions';
 import { addSchemaPhrases } from './addSchemaPhrases';
@@ -18,8 +19,9 @@ import {
   getImportedPath,
 } from './importedFiles';
 import { readOptions, type ImportedOptions } from './ImportedOptions';
+import { KEYPAD_NOTATION } from './keypadNotation';
 
-export interface ImportedEngineSources {
+interface ImportedEngineSources {
   scheme: Scheme;
   lexicons: LexiconCatalog;
   learning: LearningRepository;
@@ -98,12 +100,17 @@ export function createImportedEngine({
     learning,
     codeSpace: dictionaryId ?? 'pinyin',
   };
+  const isNineKey = scheme.layoutId === 't9';
   const engine =
     engineKind === 'phonetic'
       ? new PhoneticEngine({
           ...sources,
           lexicons,
           spellingTable: openFile(SPELLINGS_FILE_NAME),
+          ...(isNineKey && {
+            profile: NINE_KEY_PROFILE,
+            notation: KEYPAD_NOTATION,
+          }),
         })
       : createTableEngine({
           ...sources,
@@ -111,7 +118,7 @@ export function createImportedEngine({
           options: getTableOptions(options, scheme),
         });
   return addSchemaPhrases(
-    addSchemaKeys(engine, options),
+    isNineKey ? engine : addSchemaKeys(engine, options),
     openFile(PHRASES_FILE_NAME),
   );
 }

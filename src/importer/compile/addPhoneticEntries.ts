@@ -1,3 +1,4 @@
+import { getSyllableLetters } from '../../engine/imported/getSyllableLetters';
 import {
   NOT_FOUND,
   SYLLABLE_SEPARATOR,
@@ -8,7 +9,6 @@ import type { LexiconWriter } from '../../lexicon/LexiconWriter';
 import type { Steps } from '../../lexicon/steps';
 import type { BuiltinWords } from '../BuiltinWords';
 import type { DictEntry } from '../DictEntry';
-import { getSyllableLetters } from '../getSyllableLetters';
 import { ImportError } from '../ImportError';
 import type { ImportTask } from '../ImportTask';
 import { createTextFilter } from './createTextFilter';

@@ -11,7 +11,7 @@ import {
 } from './rowFormats';
 import { DELIMITERS, splitFields, type Delimiter } from './splitFields';
 
-export interface FileFormat {
+interface FileFormat {
   /** Leading lines that hold settings or column names. */
   headerLineCount: number;
   readRow: RowFormat;

@@ -100,7 +100,7 @@ describe('a phonetic scheme', () => {
     expect(phone.getCandidateTexts(1)).toEqual(['世界']);
   });
 
-  test('that spells letters as keypad digits gets the nine-key layout', async () => {
+  test('that spells letters as keypad digits gets the nine-key layout, and Return inserts letters', async () => {
     const { schemes } = await importScheme(
       writePhoneticSchema({
         dictionary: 'luna_pinyin',
@@ -113,7 +113,7 @@ describe('a phonetic scheme', () => {
     );
 
     expect(schemes[0].layoutId).toBe('t9');
-    expect(typeText('94664486 ')).toBe('中国');
+    expect(typeText('94664486 64426{Return}')).toBe('中国nihao');
   });
 
   test('offers custom phrases before or after the first word, by their quality', async () => {

@@ -17,7 +17,7 @@ import type { AlgebraRule } from './parseRules';
 /** The kind of each way to type one code, by its keys. */
 export type Spellings = Map<string, SpellingKind>;
 
-export type Speller = (code: string) => Steps<Spellings>;
+type Speller = (code: string) => Steps<Spellings>;
 
 /** Rule applications between two pauses. */
 const STEP_SIZE = 200;

@@ -37,7 +37,7 @@ export function getChild(node: ConfigNode, key: string): ConfigNode {
   return isMap(node) ? (node.get(key) ?? null) : null;
 }
 
-export function getNode(root: ConfigNode, path: string): ConfigNode {
+function getNode(root: ConfigNode, path: string): ConfigNode {
   return splitPath(path).reduce(getChild, root);
 }
 

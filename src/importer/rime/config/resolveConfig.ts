@@ -12,11 +12,9 @@ import {
 } from './ConfigNode';
 
 /** Returns the parsed `<fileId>.yaml`, the same object each time, or undefined when the archive lacks it. */
-export type LoadConfigFile = (
-  fileId: string,
-) => Promise<ConfigNode | undefined>;
+type LoadConfigFile = (fileId: string) => Promise<ConfigNode | undefined>;
 
-export interface MissingReference {
+interface MissingReference {
   /** The absent file, or the reference itself when only its node is absent. */
   name: string;
   /** True when the reference stands in the speller's settings, where a gap changes what the keys type. */

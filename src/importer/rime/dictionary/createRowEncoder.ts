@@ -15,7 +15,7 @@ import {
 } from '../config/ConfigNode';
 import { CharacterCodes } from './CharacterCodes';
 
-export interface RowEncoder {
+interface RowEncoder {
   characterCodes: CharacterCodes;
   /** Empty when a character has no code or no rule covers the length. */
   encodeText(text: string): string[];

@@ -11,7 +11,7 @@ import { createRowEncoder } from './createRowEncoder';
 import type { RimeRow, RimeTable } from './RimeTable';
 import type { Vocabulary } from './Vocabulary';
 
-export interface RimeDictionary {
+interface RimeDictionary {
   /** The root file's header, whose encoder and phrase settings hold for all tables. */
   header: ConfigNode;
   tables: readonly RimeTable[];

@@ -1,8 +1,8 @@
+import { getSyllableLetters } from '../../../engine/imported/getSyllableLetters';
 import { findLowerBound } from '../../../lexicon/findLowerBound';
 import { ROOT_NODE, SYLLABLE_SEPARATOR } from '../../../lexicon/format';
 import type { IndexRange, Lexicon } from '../../../lexicon/Lexicon';
 import type { Steps } from '../../../lexicon/steps';
-import { getSyllableLetters } from '../../../importer/getSyllableLetters';
 
 export const MAX_MATCH_COUNT = 1000;
 

@@ -6,7 +6,7 @@ import { ImportTask } from '../../../importer/ImportTask';
 import type { Lexicon } from '../../../lexicon/Lexicon';
 import { searchLexicon } from './searchLexicon';
 
-export interface SearchResult {
+interface SearchResult {
   query: string;
   entryIndexes: readonly number[];
 }
