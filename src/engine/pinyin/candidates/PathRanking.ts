@@ -36,6 +36,18 @@ interface WordCursor {
   offset: number;
 }
 
+/** Whether `path` is one syllable that the keys spell or start to spell. */
+function isTypedSyllable(
+  { previous, arc: { match } }: Path,
+  completions: Column,
+): boolean {
+  return (
+    previous === null &&
+    countSyllables(match) === 1 &&
+    (match.penalty === 0 || completions.leadingMatches.includes(match))
+  );
+}
+
 /** Orders the readings of one input: first the sentences and words that cover every key, then the partial words. */
 export class PathRanking {
   readonly bestPath: Path | null;
@@ -102,14 +114,7 @@ export class PathRanking {
       words.minPenalty === 0
         ? words.findUnpenalizedPath()
         : this.sentences.getPath(0);
-    const typedMatch =
-      typedPath?.previous === null ? typedPath.arc.match : null;
-    if (
-      typedMatch === null ||
-      countSyllables(typedMatch) > 1 ||
-      (typedMatch.penalty > 0 &&
-        !completions.leadingMatches.includes(typedMatch))
-    ) {
+    if (typedPath === null || !isTypedSyllable(typedPath, completions)) {
       return path;
     }
     this.sentenceRank = 0;

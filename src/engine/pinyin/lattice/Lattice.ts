@@ -157,6 +157,7 @@ export class Lattice {
     const edges = this.graph.listCompletionEdges(keyCount);
     record.completions = this.buildColumn(edges, true, bestCost);
     const state: State | undefined = record.completions.states[0];
+    // The first edge, which has the least penalty, is an unfinished syllable and no correction.
     const completionCost =
       state === undefined ? Infinity : state.cost - edges[0].penalty;
     record.cost = Math.min(bestCost, completionCost);
