@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 
 /** A preview that takes more of the window than this starts collapsed. */
 const MAX_HEIGHT_FRACTION = 0.6;
+/** On a narrower screen the keyboard needs the whole width. */
+const MIN_INSET_WIDTH = 336;
 const HANDLE_HEIGHT = 24;
 const HANDLE_SLOP = (MIN_TARGET_SIZE - HANDLE_HEIGHT) / 2;
 
@@ -25,7 +27,9 @@ interface PreviewDockProps {
 export function PreviewDock({ isBesideContent, children }: PreviewDockProps) {
   const colors = useColors();
   const strings = useStrings(componentStrings);
-  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
+  const frame = useSafeAreaFrame();
+  const maxHeight = frame.height * MAX_HEIGHT_FRACTION;
+  const paddingHorizontal = frame.width < MIN_INSET_WIDTH ? 0 : SPACING.sm;
   const paddingBottom = Math.max(useBottomInset(), SPACING.sm);
   const [isExpanded, setIsExpanded] = useState(true);
   const [hasUserChosen, setHasUserChosen] = useState(false);
@@ -46,6 +50,7 @@ export function PreviewDock({ isBesideContent, children }: PreviewDockProps) {
       style={[
         styles.dock,
         {
+          paddingHorizontal,
           paddingBottom,
           backgroundColor: colors.page,
           boxShadow: colors.dockShadow,
@@ -92,7 +97,6 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   columnContent: { paddingTop: SPACING.xs, paddingRight: SPACING.md },
   dock: {
-    paddingHorizontal: SPACING.sm,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
   },
