@@ -65,7 +65,14 @@ function PreviewPage() {
       : [longSide, shortSide];
   return (
     <>
-      <div className="frame">
+      <div
+        className="frame"
+        data-app={state.app}
+        data-color-scheme={state.colorScheme}
+      >
+        {state.orientation === 'portrait' && (
+          <div className="status-bar">9:41</div>
+        )}
         <iframe
           ref={frameRef}
           title="Phone"

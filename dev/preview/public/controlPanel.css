@@ -22,17 +22,33 @@ body {
 .frame {
   position: sticky;
   top: 16px;
-  padding: 22px 10px;
-  border-radius: 36px;
-  background: #111827;
+  overflow: hidden;
+  border: 10px solid #111827;
+  border-bottom-width: 22px;
+  border-radius: 44px 44px 32px 32px;
+  background: #ffffff;
   box-shadow: 0 16px 40px rgb(17 24 39 / 25%);
+}
+.frame[data-app='companion'] {
+  background: #d4e4f7;
+}
+.frame[data-color-scheme='dark'] {
+  background: #1c2330;
+  color: #f3f4f6;
+}
+.frame[data-app='companion'][data-color-scheme='dark'] {
+  background: #0b1220;
+}
+.status-bar {
+  padding: 0 32px;
+  font-size: 15px;
+  font-weight: 600;
+  line-height: 36px;
 }
 .frame iframe {
   display: block;
-  max-height: calc(100vh - 76px);
+  max-height: calc(100vh - 100px);
   border: 0;
-  border-radius: 14px;
-  background: #f4f5f7;
 }
 aside {
   display: grid;

@@ -14,6 +14,9 @@
     <div id="root"></div>
     <script src="/sqlite3.js"></script>
     <script>
+      // SQLite would warn that its OPFS backend, which the preview does not use, is unavailable.
+      window.sqlite3ApiConfig = { warn: console.debug };
+
       // `?build=production` loads the optimized bundle, for benchmarks.
       const isProduction =
         new URLSearchParams(location.search).get('build') === 'production';
