@@ -106,6 +106,33 @@ test('check 10: offline, blocks are typed, dragged, merged, deleted and restored
   expect(await phone.getHttpRequests()).toEqual([]);
 });
 
+test('a block that is dragged to the edge scrolls the list', async ({
+  phone,
+}) => {
+  await openPreparedPhone(phone);
+  await tapControls(phone, 'buffer-toggle');
+  const sentences = [1, 2, 3, 4, 5, 6].map(
+    number => `This is sentence number ${number}.`,
+  );
+  await importText(phone, sentences.join(' '));
+  await tapControls(phone, 'buffer-edit');
+  await getControl(phone, 'buffer-done').waitFor();
+  const list = getControl(phone, 'buffer-blocks');
+  const lastBlock = getBlocks(phone).last();
+  await lastBlock.scrollIntoViewIfNeeded();
+  const start = await phone.getCenter(lastBlock);
+
+  await phone.sendTouch('touchStart', [start]);
+  await phone.sendTouch('touchMove', [{ ...start, x: start.x + 30 }]);
+  await phone.sendTouch('touchMove', [
+    { ...start, y: (await list.boundingBox())!.y + 5 },
+  ]);
+  await expect.poll(() => list.evaluate(view => view.scrollTop)).toBe(0);
+  await phone.sendTouch('touchEnd');
+
+  await expectBlocks(phone, [sentences[5], ...sentences.slice(0, 5)]);
+});
+
 test('a tap puts the caret between two letters of a wrapped block', async ({
   phone,
   page,

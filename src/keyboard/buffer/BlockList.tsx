@@ -43,8 +43,6 @@ export function BlockList() {
   const hasHistory = useBufferState(state => state.canUndo || state.canRedo);
   const isEditing = useBufferState(state => state.isEditing);
   const isSelecting = useToolsState(state => usesSelection(state.panel));
-  const [drag] = useState(() => new BlockDrag());
-  const isDragging = useStore(drag.state, state => state.sourceIndex !== null);
 
   // A view that unmounts under a finger never gets its release, so the inserted blocks stay, faded, until then.
   const [heldDraft, setHeldDraft] = useState<Draft | null>(null);
@@ -55,7 +53,9 @@ export function BlockList() {
   );
   const draft = heldDraft ?? currentDraft;
   const textWindow = useTextWindow(draft, hasHistory);
-  const { caretRef } = textWindow;
+  const { caretRef, viewport } = textWindow;
+  const [drag] = useState(() => new BlockDrag(viewport));
+  const isDragging = useStore(drag.state, state => state.sourceIndex !== null);
   const caret = isEditing ? draft.caret : getDrawnCaret(draft);
 
   function renderBlock(fragment: TextFragment) {
@@ -90,14 +90,14 @@ export function BlockList() {
   const isEmpty = draft.blocks.length === 0;
   return (
     <ScrollView
-      ref={textWindow.scrollRef}
+      ref={viewport.scrollRef}
       testID="buffer-blocks"
       scrollEnabled={!isDragging}
       contentContainerStyle={styles.content}
       {...textWindow.scrollProps}
     >
       <View
-        ref={textWindow.contentRef}
+        ref={viewport.contentRef}
         collapsable={false}
         style={[
           styles.flow,
@@ -141,6 +141,7 @@ export function BlockList() {
           </KeyboardText>
         )}
         <Pressable
+          android_disableSound
           accessible={false}
           disabled={isSelecting}
           style={styles.remainder}

@@ -25,7 +25,8 @@ export function BlockText({ fragment, caretOffset, caretRef }: BlockTextProps) {
     caretOffset !== null && caretOffset >= start && caretOffset <= end;
   const splitOffset = hasCaret ? caretOffset : end;
   return (
-    <KeyboardText size={16} style={styles.text}>
+    // Android's default strategy balances all lines, so moving the caret could rewrap them.
+    <KeyboardText size={16} textBreakStrategy="simple" style={styles.text}>
       {start > 0 && '…'}
       {markLineBreaks(block.text.slice(start, splitOffset))}
       {hasCaret && (
@@ -49,7 +50,12 @@ export function BlockText({ fragment, caretOffset, caretRef }: BlockTextProps) {
 const CARET_DESCENT = 3;
 
 const styles = StyleSheet.create({
-  text: { lineHeight: BLOCK_LINE_HEIGHT, userSelect: 'none' },
+  // Text clips by default, which would halve a caret at the end of the longest line.
+  text: {
+    lineHeight: BLOCK_LINE_HEIGHT,
+    userSelect: 'none',
+    overflow: 'visible',
+  },
   caretAnchor: { width: 1, height: CARET_HEIGHT - 2 * CARET_DESCENT },
   caret: {
     position: 'absolute',

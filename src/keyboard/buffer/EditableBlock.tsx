@@ -3,6 +3,7 @@ import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { bufferStrings } from '../../localization/bufferStrings';
+import { getAccessibilityProps } from '../components/getAccessibilityProps';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useFeedback } from '../useFeedback';
 import { usePalette } from '../usePalette';
@@ -15,7 +16,6 @@ import {
   type BlockProps,
 } from './BlockFace';
 import { CaretLocator } from './CaretLocator';
-import { getActionProps } from './getActionProps';
 import { useBufferAction, useBufferState } from './useBuffer';
 import { useDragGesture } from './useDragGesture';
 import type { Point } from './viewFrames';
@@ -28,7 +28,7 @@ interface EditableBlockProps extends BlockProps {
 export const EditableBlock = memo(
   ({ drag, ...blockProps }: EditableBlockProps) => {
     const { block, index, end } = blockProps;
-    const { session } = useKeyboardRuntime();
+    const { session, services } = useKeyboardRuntime();
     const { editor } = session.buffer;
     const palette = usePalette();
     const feedback = useFeedback();
@@ -81,8 +81,10 @@ export const EditableBlock = memo(
       >
         <Animated.View
           testID="buffer-block"
+          accessible
           role="button"
           aria-label={label}
+          accessibilityHint={strings.editAtEnd}
           hitSlop={BLOCK_HIT_SLOP}
           style={[
             blockStyles.target,
@@ -90,17 +92,10 @@ export const EditableBlock = memo(
             { transform: translation.getTranslateTransform() },
           ]}
           {...responderProps}
-          {...getActionProps({
-            activate: { label: strings.editAtEnd, run: () => setCaret(end) },
-            moveEarlier: {
-              label: strings.moveEarlier,
-              run: () => moveBlock(index - 1),
-            },
-            moveLater: {
-              label: strings.moveLater,
-              run: () => moveBlock(index + 1),
-            },
-          })}
+          {...getAccessibilityProps(services.platform, () => setCaret(end), [
+            { label: strings.moveEarlier, run: () => moveBlock(index - 1) },
+            { label: strings.moveLater, run: () => moveBlock(index + 1) },
+          ])}
         >
           <BlockFace
             {...blockProps}
@@ -117,6 +112,7 @@ export const EditableBlock = memo(
           />
         </Animated.View>
         <Pressable
+          android_disableSound
           testID="buffer-block-check"
           role="checkbox"
           aria-checked={isSelected}

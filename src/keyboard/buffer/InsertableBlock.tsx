@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { bufferStrings } from '../../localization/bufferStrings';
+import { getAccessibilityProps } from '../components/getAccessibilityProps';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { usePalette } from '../usePalette';
 import {
@@ -12,7 +13,6 @@ import {
   useBlockLabel,
   type BlockProps,
 } from './BlockFace';
-import { getActionProps } from './getActionProps';
 import { ProgressFill } from './ProgressFill';
 import { useBufferAction } from './useBuffer';
 import { HOLD_DURATION_MS, useHoldGesture } from './useHoldGesture';
@@ -26,7 +26,8 @@ interface InsertableBlockProps extends BlockProps {
 export const InsertableBlock = memo(
   ({ onHeldChange, ...blockProps }: InsertableBlockProps) => {
     const { id } = blockProps.block;
-    const { timedInsertion } = useKeyboardRuntime().session.buffer;
+    const { session, services } = useKeyboardRuntime();
+    const { timedInsertion } = session.buffer;
     const palette = usePalette();
     const strings = useStrings(bufferStrings);
     const runAction = useBufferAction();
@@ -48,15 +49,16 @@ export const InsertableBlock = memo(
       <View
         ref={viewRef}
         testID="buffer-block"
+        accessible
         role="button"
         aria-label={useBlockLabel(blockProps)}
+        accessibilityHint={strings.insert}
         hitSlop={BLOCK_HIT_SLOP}
         style={[blockStyles.target, isPressed && styles.pressed]}
         {...responderProps}
-        {...getActionProps({
-          activate: { label: strings.insert, run: insertBlock },
-          insertAll: { label: strings.insertAll, run: insertAll },
-        })}
+        {...getAccessibilityProps(services.platform, insertBlock, [
+          { label: strings.insertAll, run: insertAll },
+        ])}
       >
         <BlockFace
           {...blockProps}

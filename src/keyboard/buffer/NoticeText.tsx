@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { KeyboardIcon } from '../components/KeyboardIcon';
 import { KeyboardText } from '../components/KeyboardText';
 import { usePalette } from '../usePalette';
@@ -11,12 +12,9 @@ interface NoticeTextProps {
 export function NoticeText({ text, isError = false }: NoticeTextProps) {
   const palette = usePalette();
   const color = isError ? palette.errorText : palette.secondaryText;
+  useAnnouncement(text);
   return (
-    <View
-      role={isError ? 'alert' : 'status'}
-      aria-live="polite"
-      style={styles.row}
-    >
+    <View role={isError ? 'alert' : 'status'} style={styles.row}>
       <KeyboardIcon
         name={isError ? 'alert-circle-outline' : 'information-circle-outline'}
         size={15}

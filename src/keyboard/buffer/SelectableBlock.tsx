@@ -20,6 +20,7 @@ export const SelectableBlock = memo((blockProps: BlockProps) => {
   const isLocked = useToolsState(state => state.status === 'waiting');
   return (
     <Pressable
+      android_disableSound
       testID="buffer-block"
       role="checkbox"
       aria-checked={isSelected}

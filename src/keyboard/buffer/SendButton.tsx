@@ -8,11 +8,11 @@ import {
   DISABLED_OPACITY,
   MIN_TARGET_SIZE,
 } from '../../styles/keyboardMetrics';
+import { getAccessibilityProps } from '../components/getAccessibilityProps';
 import { KeyboardIcon } from '../components/KeyboardIcon';
 import { KeyboardText } from '../components/KeyboardText';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { usePalette } from '../usePalette';
-import { getActionProps } from './getActionProps';
 import { ProgressFill } from './ProgressFill';
 import { useBufferAction, useBufferState } from './useBuffer';
 import { HOLD_DURATION_MS, useHoldGesture } from './useHoldGesture';
@@ -50,7 +50,7 @@ interface SendButtonProps {
 
 /** A tap inserts the next block; a hold inserts all. */
 export function SendButton({ isIconOnly, isBlocked }: SendButtonProps) {
-  const { session } = useKeyboardRuntime();
+  const { session, services } = useKeyboardRuntime();
   const palette = usePalette();
   const strings = useStrings(bufferStrings);
   const runAction = useBufferAction();
@@ -70,6 +70,7 @@ export function SendButton({ isIconOnly, isBlocked }: SendButtonProps) {
     <View
       ref={viewRef}
       testID="buffer-send"
+      accessible
       role="button"
       aria-label={strings.send}
       aria-disabled={isDisabled}
@@ -82,10 +83,9 @@ export function SendButton({ isIconOnly, isBlocked }: SendButtonProps) {
       ]}
       {...responderProps}
       {...(!isDisabled &&
-        getActionProps({
-          activate: { label: strings.insert, run: insertNext },
-          insertAll: { label: strings.insertAll, run: insertAll },
-        }))}
+        getAccessibilityProps(services.platform, insertNext, [
+          { label: strings.insertAll, run: insertAll },
+        ]))}
     >
       <View style={[styles.face, { backgroundColor: palette.accentFill }]}>
         {isPressed && (

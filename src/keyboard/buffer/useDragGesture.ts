@@ -1,17 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  Animated,
-  type GestureResponderEvent,
-  type ViewProps,
-} from 'react-native';
+import { Animated, type ViewProps } from 'react-native';
 import type { CancelTimer } from '../../services/Scheduler';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useFeedback } from '../useFeedback';
 import type { BlockDrag } from './BlockDrag';
-import { getTouchPoint, type Point } from './viewFrames';
+import { useSingleTouch } from './useSingleTouch';
+import type { Point } from './viewFrames';
 
 const DRAG_DELAY_MS = 300;
 const TAP_SLOP = 10;
+const SCROLL_INTERVAL_MS = 16;
 
 interface DragGestureOptions {
   drag: BlockDrag;
@@ -22,6 +20,7 @@ interface DragGestureOptions {
 
 interface Touch {
   origin: Point;
+  point: Point;
   phase: 'undecided' | 'dragging' | 'scrolling';
   hasMoved: boolean;
   cancelTimer: CancelTimer;
@@ -53,11 +52,30 @@ export function useDragGesture({
     current.phase = 'dragging';
     feedback.playHaptic('selection');
     drag.startDrag(index);
+    scrollRepeatedly(current);
   }
 
-  function handleGrant(event: GestureResponderEvent) {
+  function followTouch({ origin, point }: Touch) {
+    translation.setValue({
+      x: point.x - origin.x,
+      y: point.y - origin.y + drag.getScrollDistance(),
+    });
+    drag.moveDrag(point);
+  }
+
+  function scrollRepeatedly(current: Touch) {
+    current.cancelTimer = scheduler.startTimer(() => {
+      if (current.hasMoved && drag.scrollAtEdge(current.point)) {
+        followTouch(current);
+      }
+      scrollRepeatedly(current);
+    }, SCROLL_INTERVAL_MS);
+  }
+
+  function handleStart(origin: Point) {
     const started: Touch = {
-      origin: getTouchPoint(event),
+      origin,
+      point: origin,
       phase: 'undecided',
       hasMoved: false,
       cancelTimer: scheduler.startTimer(
@@ -68,12 +86,12 @@ export function useDragGesture({
     touch.current = started;
   }
 
-  function handleMove(event: GestureResponderEvent) {
+  function handleMove(point: Point) {
     const { current } = touch;
     if (current === null) {
       return;
     }
-    const point = getTouchPoint(event);
+    current.point = point;
     const x = point.x - current.origin.x;
     const y = point.y - current.origin.y;
     current.hasMoved ||= Math.hypot(x, y) > TAP_SLOP;
@@ -86,8 +104,7 @@ export function useDragGesture({
       }
     }
     if (current.phase === 'dragging') {
-      translation.setValue({ x, y });
-      drag.moveDrag(point);
+      followTouch(current);
     }
   }
 
@@ -109,11 +126,12 @@ export function useDragGesture({
   }
 
   const responderProps: ViewProps = {
-    onStartShouldSetResponder: () => true,
-    onResponderGrant: handleGrant,
-    onResponderMove: handleMove,
-    onResponderRelease: handleRelease,
-    onResponderTerminate: endTouch,
+    ...useSingleTouch({
+      onStart: handleStart,
+      onMove: handleMove,
+      onRelease: handleRelease,
+      onCancel: endTouch,
+    }),
     onResponderTerminationRequest: () => touch.current?.phase !== 'dragging',
   };
   return { translation, responderProps };

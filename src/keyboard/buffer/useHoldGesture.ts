@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import type { View, ViewProps } from 'react-native';
+import type { View } from 'react-native';
 import type { CancelTimer } from '../../services/Scheduler';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useFeedback } from '../useFeedback';
+import { useSingleTouch } from './useSingleTouch';
 import {
   getDistanceToFrame,
-  getTouchPoint,
   measureFrame,
   type Frame,
   type Point,
@@ -102,12 +102,12 @@ export function useHoldGesture(options: HoldGestureOptions) {
     endTouch();
   }
 
-  const responderProps: ViewProps = {
-    onStartShouldSetResponder: () => !options.isDisabled,
-    onResponderGrant: startPress,
-    onResponderMove: event => updatePress({ point: getTouchPoint(event) }),
-    onResponderRelease: handleRelease,
-    onResponderTerminate: endTouch,
-  };
+  const responderProps = useSingleTouch({
+    isDisabled: options.isDisabled,
+    onStart: startPress,
+    onMove: point => updatePress({ point }),
+    onRelease: handleRelease,
+    onCancel: endTouch,
+  });
   return { viewRef, isPressed, responderProps };
 }

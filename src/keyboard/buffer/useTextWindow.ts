@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import type { ScrollView, ScrollViewProps, View } from 'react-native';
+import type { ScrollViewProps, View } from 'react-native';
 import type { Draft } from '../../buffer/draft/blocks';
+import { ListViewport } from './ListViewport';
 import {
   clampWindowStart,
   followCaret,
@@ -29,10 +30,9 @@ function createWindow(
 /** Chooses the drawn part of the draft and keeps the caret in view. `hasHistory` is false after an insertion. */
 export function useTextWindow(draft: Draft, hasHistory: boolean) {
   const [state, setState] = useState(() => createWindow(draft, 0, 'caret'));
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const [viewport] = useState(() => new ListViewport());
   const caretRef = useRef<View>(null);
-  const viewport = useRef({ top: 0, height: 0 });
+  const hasUserScrolled = useRef(false);
 
   if (draft !== state.draft) {
     const isInsertion = !hasHistory && draft.blocks !== state.draft.blocks;
@@ -40,33 +40,43 @@ export function useTextWindow(draft: Draft, hasHistory: boolean) {
   }
 
   function scrollToAnchor() {
-    const scrollTo = (y: number) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+    const { scrollRef, contentRef } = viewport;
     if (state.anchor === 'top') {
-      scrollTo(0);
+      viewport.scrollTo(0);
     } else if (state.anchor === 'bottom') {
       scrollRef.current?.scrollToEnd({ animated: false });
     } else if (state.anchor === 'caret' && contentRef.current !== null) {
       caretRef.current?.measureLayout(contentRef.current, (_x, y, _w, size) => {
-        const { top, height } = viewport.current;
-        if (y - CARET_MARGIN < top) {
-          scrollTo(y - CARET_MARGIN);
-        } else if (height > 0 && y + size + CARET_MARGIN > top + height) {
-          scrollTo(y + size + CARET_MARGIN - height);
+        const { scrollOffset, height } = viewport;
+        const bottom = y + size + CARET_MARGIN;
+        if (y - CARET_MARGIN < scrollOffset) {
+          viewport.scrollTo(y - CARET_MARGIN);
+        } else if (height > 0 && bottom > scrollOffset + height) {
+          viewport.scrollTo(bottom - height);
         }
       });
     }
+    hasUserScrolled.current = false;
   }
-  useEffect(scrollToAnchor, [state]);
+  useEffect(scrollToAnchor, [state, viewport]);
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: 16,
     onScroll(event) {
-      viewport.current.top = event.nativeEvent.contentOffset.y;
+      viewport.scrollOffset = event.nativeEvent.contentOffset.y;
+    },
+    onScrollBeginDrag() {
+      hasUserScrolled.current = true;
     },
     onLayout(event) {
-      viewport.current.height = event.nativeEvent.layout.height;
+      viewport.height = event.nativeEvent.layout.height;
       scrollToAnchor();
+    },
+    // Android runs a scroll command before it mounts the same frame's views, so the effect's stops at the old end.
+    onContentSizeChange() {
+      if (!hasUserScrolled.current) {
+        scrollToAnchor();
+      }
     },
   };
 
@@ -84,8 +94,7 @@ export function useTextWindow(draft: Draft, hasHistory: boolean) {
       setState(createWindow(draft, state.start - WINDOW_LENGTH, 'bottom')),
     showLaterText: () =>
       setState(createWindow(draft, state.start + WINDOW_LENGTH, 'top')),
-    scrollRef,
-    contentRef,
+    viewport,
     caretRef,
     scrollProps,
   };

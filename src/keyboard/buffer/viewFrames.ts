@@ -1,4 +1,4 @@
-import type { GestureResponderEvent, View } from 'react-native';
+import type { View } from 'react-native';
 
 // Points and frames are in page coordinates, which touches and `measure` share.
 
@@ -10,10 +10,6 @@ export interface Point {
 export interface Frame extends Point {
   width: number;
   height: number;
-}
-
-export function getTouchPoint({ nativeEvent }: GestureResponderEvent): Point {
-  return { x: nativeEvent.pageX, y: nativeEvent.pageY };
 }
 
 export function measureFrame(

@@ -21,6 +21,7 @@ export function EmojiCell({
   const { accentTint } = usePalette();
   return (
     <Pressable
+      android_disableSound
       role="button"
       aria-label={emoji}
       {...pressableProps}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStrings } from '../../hooks/useStrings';
 import { emojiStrings } from '../../localization/emojiStrings';
 import {
@@ -42,6 +43,9 @@ export function EmojiSearchBar() {
         : recentEmoji,
     [emojiIndex, hasQuery, query, recentEmoji, skinTone],
   );
+  useAnnouncement(
+    hasQuery && results.length === 0 ? strings.noResults : undefined,
+  );
   return (
     <View
       testID="emoji-search"
@@ -74,7 +78,6 @@ export function EmojiSearchBar() {
       </View>
       {results.length === 0 ? (
         <KeyboardText
-          aria-live="polite"
           size={13}
           color={palette.secondaryText}
           numberOfLines={2}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../localization/commonStrings';
@@ -35,18 +36,6 @@ export function StatisticsPanel({ onClose }: { onClose(): void }) {
     onClose,
   };
 
-  if (summary.totalCount === 0) {
-    return (
-      <PanelFrame {...frameProps}>
-        <PanelMessage
-          icon="stats-chart-outline"
-          title={strings.emptyTitle}
-          detail={strings.privacyNote}
-        />
-      </PanelFrame>
-    );
-  }
-
   const explanations = {
     needsFullAccess: {
       icon: 'key-outline',
@@ -66,18 +55,35 @@ export function StatisticsPanel({ onClose }: { onClose(): void }) {
     },
   } as const;
   const state = isExplainingAccess ? 'needsFullAccess' : status;
-  if (
+  const explanation =
     state === 'needsFullAccess' ||
     state === 'permissionDenied' ||
     state === 'failed'
-  ) {
+      ? explanations[state]
+      : undefined;
+  const isSaved = status === 'saved';
+  useAnnouncement(isSaved ? strings.saved : explanation?.title);
+
+  if (summary.totalCount === 0) {
+    return (
+      <PanelFrame {...frameProps}>
+        <PanelMessage
+          icon="stats-chart-outline"
+          title={strings.emptyTitle}
+          detail={strings.privacyNote}
+        />
+      </PanelFrame>
+    );
+  }
+
+  if (explanation) {
     const dismissExplanation = () => {
       setIsExplainingAccess(false);
       resetStatus();
     };
     return (
       <PanelFrame {...frameProps}>
-        <PanelMessage {...explanations[state]}>
+        <PanelMessage {...explanation}>
           <KeyboardButton
             label={common.done}
             variant="tinted"
@@ -88,10 +94,8 @@ export function StatisticsPanel({ onClose }: { onClose(): void }) {
     );
   }
 
-  const isSaved = status === 'saved';
   const saveButton = (
     <KeyboardButton
-      aria-live="polite"
       label={isSaved ? strings.saved : strings.saveCard}
       icon={isSaved ? 'checkmark' : 'download-outline'}
       variant="tinted"

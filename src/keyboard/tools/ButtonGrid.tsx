@@ -13,7 +13,7 @@ interface GridButton {
 export function ButtonGrid({ buttons }: { buttons: readonly GridButton[] }) {
   const cellStyle = styles[useBufferLayout()];
   return (
-    <ScrollView contentContainerStyle={styles.grid}>
+    <ScrollView style={styles.list} contentContainerStyle={styles.grid}>
       {buttons.map(button => (
         <KeyboardButton
           key={button.testID}
@@ -27,10 +27,11 @@ export function ButtonGrid({ buttons }: { buttons: readonly GridButton[] }) {
 }
 
 const styles = StyleSheet.create({
+  // Yoga resolves a percentage `minWidth` against the grid's parent, so padding on the grid would drop a column.
+  list: { marginHorizontal: 7 },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingHorizontal: 7,
     paddingBottom: 4,
   },
   cell: { maxWidth: '100%' },

@@ -31,6 +31,7 @@ export function ClipRow({ entry, canDelete }: ClipRowProps) {
   return (
     <View style={[styles.row, { backgroundColor: palette.panelFill }]}>
       <Pressable
+        android_disableSound
         testID="clip-entry"
         role="button"
         accessibilityHint={strings.addClipHint}

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../localization/commonStrings';
@@ -29,6 +30,7 @@ export function ConsentPanel({ preset, host }: ConsentPanelProps) {
   const common = useStrings(commonStrings);
   const { language } = useEnvironment();
   const { blockCount, excerpt } = useSelection();
+  useAnnouncement(`${strings.consentTitle} ${host}`);
   return (
     <PanelFrame testID="consent-panel">
       <ScrollView contentContainerStyle={styles.content}>

@@ -1,4 +1,5 @@
 import type { ToolError, ToolFailure } from '../../buffer/tools/toolState';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../localization/commonStrings';
@@ -41,6 +42,7 @@ export function FailureMessage({
   const { title, hint } = useStrings(toolErrorStrings)[error];
   const hasFullAccess = useStore(host, state => state.hasFullAccess);
   const setupIcon = SETUP_ICONS[error];
+  useAnnouncement(title);
 
   function getHint(): string {
     if (error === 'translationFailed' && !hasFullAccess) {

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ToolJob } from '../../buffer/tools/toolState';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../localization/commonStrings';
 import { toolStrings } from '../../localization/toolStrings';
@@ -14,12 +15,15 @@ export function ProgressPanel({ job }: { job: ToolJob }) {
   const palette = usePalette();
   const strings = useStrings(toolStrings);
   const common = useStrings(commonStrings);
+  const message =
+    job.kind === 'ai' ? strings.waitingForProvider : strings.translating;
+  useAnnouncement(message);
   return (
     <PanelFrame testID="tool-progress">
       <View style={styles.content}>
         <ActivityIndicator color={palette.accentText} size="large" />
-        <KeyboardText role="status" aria-live="polite" weight="500">
-          {job.kind === 'ai' ? strings.waitingForProvider : strings.translating}
+        <KeyboardText role="status" weight="500">
+          {message}
         </KeyboardText>
         <KeyboardButton
           testID="tool-cancel"

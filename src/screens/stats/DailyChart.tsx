@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useStatisticsFormat } from '../../keyboard/statistics/useStatisticsFormat';
 import type { DayCount } from '../../statistics/summarizeStatistics';
-import { SPACING } from '../../styles/metrics';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../styles/metrics';
 import { CHART_COLORS } from '../../styles/statisticsColors';
 
 const CHART_HEIGHT = 148;
@@ -85,7 +85,12 @@ export function DailyChart({ days }: { days: readonly DayCount[] }) {
       </View>
       <View aria-hidden style={styles.axis}>
         {[days[0], days[Math.floor((days.length - 1) / 2)], today].map(day => (
-          <AppText key={day.date} variant="caption" tone="secondary">
+          <AppText
+            key={day.date}
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {formatDay(day)}
           </AppText>
         ))}

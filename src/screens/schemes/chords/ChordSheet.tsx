@@ -14,6 +14,7 @@ import {
 import type { ChordTable } from '../../../engine/chord/ChordTable';
 import { createChordSchema } from '../../../engine/chord/createChordSchema';
 import type { Chord } from '../../../engine/chord/listSchemeChords';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStrings } from '../../../hooks/useStrings';
 import { chordStrings } from '../../../localization/chordStrings';
 import { commonStrings } from '../../../localization/commonStrings';
@@ -58,6 +59,7 @@ export function ChordSheet({
   // A conflict shows at once; too few keys are an error only when the user saves.
   const showsKeysError =
     keysError !== null && (isSubmitted || keysError !== 'tooFewKeys');
+  useAnnouncement(showsKeysError ? strings.errors[keysError] : undefined);
   const replacedOutput = schemeTable.resolveChord(keysField.value);
   return (
     <Sheet
@@ -73,7 +75,6 @@ export function ChordSheet({
         <ChordKeyPicker keys={keysField.value} onChange={keysField.onChange} />
         <AppText
           role={showsKeysError ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           tone={showsKeysError ? 'error' : 'secondary'}
         >
