@@ -26,6 +26,11 @@ module.exports = {
       displayName: 'views',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
+      // Metro bundles this source too. The worklets plugin misses the gesture callbacks of the CommonJS build.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       transformIgnorePatterns,
     },

@@ -70,6 +70,9 @@ export async function renderCompanionApp(
 /** Presses, in order, the last visible element with each of `texts`. */
 export async function pressTexts(...texts: string[]): Promise<void> {
   for (const text of texts) {
-    await act(async () => fireEvent.press(screen.getAllByText(text).at(-1)!));
+    // A handler's promise is not awaited, since it may wait for the next press.
+    await act(async () => {
+      fireEvent.press(screen.getAllByText(text).at(-1)!);
+    });
   }
 }

@@ -15,6 +15,8 @@ import { getSchemeCapabilities } from '../../schemes/schemeCapabilities';
 
 type Operation = 'export' | 'restore';
 
+const PAINT_DELAY_MS = 50;
+
 interface Outcome {
   tone: 'success' | 'error';
   title: string;
@@ -108,6 +110,10 @@ export function useBackup() {
     if (!isConfirmed) {
       return null;
     }
+    // Views are mounted when the JavaScript task ends, so a large restore would otherwise freeze the dialog on screen.
+    await new Promise<void>(resolve => {
+      services.scheduler.startTimer(resolve, PAINT_DELAY_MS);
+    });
     storage.restoreUserData(backup);
     reloadStoredData();
     return contents;
