@@ -5,6 +5,7 @@ import { Button, type ButtonAction } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStrings } from '../../../hooks/useStrings';
 import type { Omission } from '../../../importer/ImportResult';
 import type { LineReport } from '../../../importer/LineReport';
@@ -37,6 +38,7 @@ export function ImportOutcomeCard({
   const strings = useStrings(importStrings);
   const { close } = useStrings(commonStrings);
   const [isReportOpen, setReportOpen] = useState(false);
+  useAnnouncement(`${title}. ${caption}`);
   const hasReport = lineReport.skippedCount > 0 || omissions.length > 0;
   return (
     <Card>
@@ -45,11 +47,7 @@ export function ImportOutcomeCard({
           icon={isFailure ? 'alert-circle-outline' : 'checkmark'}
           accent={isFailure ? 'red' : 'green'}
         />
-        <View
-          role={isFailure ? 'alert' : 'status'}
-          aria-live="polite"
-          style={styles.texts}
-        >
+        <View accessible style={styles.texts}>
           <AppText variant="heading" numberOfLines={2}>
             {title}
           </AppText>
