@@ -6,6 +6,7 @@ import type {
 import type {
   Database,
   DatabaseDriver,
+  DatabaseLocation,
   OpenDatabaseOptions,
   SqlRow,
   SqlValue,
@@ -133,6 +134,10 @@ export class WasmDatabaseDriver implements DatabaseDriver {
       this.vfs.removeMount(mountId);
       this.connectionCount -= 1;
     });
+  }
+
+  deleteDatabase({ directory, fileName }: DatabaseLocation): void {
+    this.fileSystem.removePathSync(`${directory}/${fileName}`);
   }
 
   getConnectionCount(): number {

@@ -9,13 +9,18 @@ export interface Database {
   close(): void;
 }
 
-export interface OpenDatabaseOptions {
+export interface DatabaseLocation {
   directory: string;
   fileName: string;
+}
+
+export interface OpenDatabaseOptions extends DatabaseLocation {
   /** A read-only open never creates the file; it throws when the file is missing. */
   isReadOnly: boolean;
 }
 
 export interface DatabaseDriver {
   openDatabase(options: OpenDatabaseOptions): Database;
+  /** Deletes the file, to which no connection may be open. */
+  deleteDatabase(location: DatabaseLocation): void;
 }

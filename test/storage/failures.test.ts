@@ -226,6 +226,21 @@ test('a damaged private database does not stop the shared one', async () => {
   expect(getWordCounts(openAppStorage(device.app))).toEqual({ 你好: 2 });
 });
 
+test.each([0, PAGE_SIZE])(
+  'a private database that is damaged from byte %d is replaced',
+  async offset => {
+    const device = await createUsedDevice();
+    startKeyboard(device, false).close();
+    overwriteFrom(device, '/keyboard/data/private.sqlite', offset);
+    const keyboard = startKeyboard(device, false);
+
+    learnWord(keyboard, '你好');
+    keyboard.close();
+
+    expect(getWordCounts(startKeyboard(device, false))).toEqual({ 你好: 2 });
+  },
+);
+
 describe('on a full disk', () => {
   test('the keyboard keeps what it learns and stores it once there is space', async () => {
     const device = await createUsedDevice();

@@ -14,4 +14,7 @@ export const databaseDriver: DatabaseDriver = {
       close: () => connection.close(),
     };
   },
+  deleteDatabase({ directory, fileName }) {
+    open({ name: fileName, location: directory }).delete();
+  },
 };

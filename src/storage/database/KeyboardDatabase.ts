@@ -1,5 +1,6 @@
 import type { SqlValue } from '../../services/DatabaseDriver';
 import type { StorageServices } from '../../services/Services';
+import { attemptWrite } from '../attemptWrite';
 import { StorageError, toStorageError } from '../StorageError';
 import { Connection } from './Connection';
 import type { DatabaseFile } from './databaseFiles';
@@ -70,13 +71,24 @@ export class KeyboardDatabase implements SqlDatabase {
       return run(this.connection);
     } catch (error) {
       const { reason } = toStorageError(error);
-      if (reason === 'damaged' || reason === 'newer') {
+      if (reason === 'damaged' && this.file.isReplacedWhenDamaged) {
+        this.replaceFile();
+      } else if (reason === 'damaged' || reason === 'newer') {
         this.close();
       } else if (reason === 'locked' || this.connection === null) {
         this.close();
         this.nextConnectTime = scheduler.getTime() + RETRY_DELAY_MS;
       }
       throw error;
+    }
+  }
+
+  /** The next use creates an empty file. */
+  private replaceFile(): void {
+    this.close();
+    const { databaseDriver } = this.services;
+    if (attemptWrite(() => databaseDriver.deleteDatabase(this.file))) {
+      this.nextConnectTime = -Infinity;
     }
   }
 

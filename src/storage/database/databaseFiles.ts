@@ -9,6 +9,8 @@ export interface DatabaseFile {
   directory: string;
   fileName: string;
   migrations: readonly Migration[];
+  /** True for a file that the app cannot reach to repair. */
+  isReplacedWhenDamaged?: boolean;
 }
 
 export function getDatabaseFiles(directories: Directories) {
@@ -23,6 +25,7 @@ export function getDatabaseFiles(directories: Directories) {
       directory: directories.private,
       fileName: 'private.sqlite',
       migrations: MAIN_MIGRATIONS,
+      isReplacedWhenDamaged: true,
     },
     clipboard: {
       directory: directories.sharedWithoutBackup,
