@@ -10,6 +10,7 @@ import {
 } from './bufferState';
 import { prefixBlock, removeBlocks } from './draft/blockOperations';
 import { EMPTY_DRAFT, joinBlocks } from './draft/blocks';
+import { getPrecedingText } from './draft/caretOperations';
 import { DraftEditor } from './draft/DraftEditor';
 import { prepareInsertion } from './lineBreaks';
 import { TimedInsertion } from './TimedInsertion';
@@ -100,6 +101,14 @@ export class BufferController {
   /** Shows the `limitReached` notice when it returns false. */
   canInsertText(text: string): boolean {
     return this.editor.canInsertText(text);
+  }
+
+  /** What will precede the caret's block once the draft is in the field. */
+  getPrecedingText(): string {
+    return getPrecedingText(
+      this.store.getState().draft,
+      this.textProxy.getContext().before,
+    );
   }
 
   endBlock(): void {

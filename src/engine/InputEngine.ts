@@ -26,11 +26,15 @@ export interface Candidate {
   words: readonly Word[];
   /** True when learned data ranks this candidate, so that the user can forget it. */
   isLearned: boolean;
+  /** True for a phrase that the user gave this code. Learning never moves another candidate before it. */
+  isUserPhrase?: boolean;
 }
 
 export interface DecodeInput {
   /** The keys that no partial selection has consumed. Never empty. */
   keys: string;
+  /** The keys before `keys`, which partial selections have consumed. */
+  selectedKeys?: string;
   /** One element a key; null when the position is unknown. */
   touchOffsets: readonly (TouchOffset | null)[];
   /** Nine-key: the spellings that the user locked, in order, over the leading keys. One letter covers one digit. */

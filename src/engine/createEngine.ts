@@ -6,7 +6,11 @@ import { EmojiIndex } from './emoji/EmojiIndex';
 import { EnglishDictionary } from './english/EnglishDictionary';
 import { createImportedEngine } from './imported/createImportedEngine';
 import type { InputEngine } from './InputEngine';
-import { addMixedCandidates } from './mixed/addMixedCandidates';
+import {
+  addMixedCandidates,
+  type MixedSources,
+} from './mixed/addMixedCandidates';
+import { addRememberedSelections } from './mixed/addRememberedSelections';
 import { UserPhraseIndex } from './mixed/UserPhraseIndex';
 import { createPinyinEngine } from './pinyin/createPinyinEngine';
 import { convertToDigits } from './pinyin/spellings/nineKey';
@@ -36,13 +40,22 @@ export interface EngineSources {
   emojiVersion: number;
 }
 
+const MIN_FULL_PINYIN_LENGTHS: Partial<Record<Scheme['kind'], number>> = {
+  pinyin: 1,
+  wubiPinyin: WUBI_CODE_LENGTH + 1,
+};
+
+function isWubi({ kind }: Scheme): boolean {
+  return kind === 'wubi86' || kind === 'wubiPinyin';
+}
+
 function createPinyin(
   { scheme, lexicons, learning }: EngineSources,
   spelling: 'full' | 'nineKey' | 'ziranma',
 ): InputEngine {
   const { fuzzyPairs } = scheme;
   // Beside Wubi, corrections would find Pinyin in every code.
-  const correctsTypos = scheme.correctsTypos && !scheme.kind.startsWith('wubi');
+  const correctsTypos = scheme.correctsTypos && !isWubi(scheme);
   return createPinyinEngine({
     lexicons,
     learning,
@@ -110,26 +123,13 @@ function createSchemeEngine(sources: EngineSources): InputEngine {
   }
 }
 
-/** Builds the engine of a Chinese scheme. Throws when one of its dictionaries cannot be opened. */
-export function createEngine(sources: EngineSources): InputEngine {
-  const { scheme, settings, lexicons, userPhrases, emojiVersion } = sources;
-  const { kind } = scheme;
-  let engine = createSchemeEngine(sources);
-  if (scheme.importDetails?.engineKind === 'table') {
-    // An imported shape code types exactly its character.
-    return engine;
-  }
-  // The built-in dictionaries are Simplified; an imported one may be in either script.
-  if (settings.script === 'traditional' || kind === 'imported') {
-    engine = addScriptConversion(
-      engine,
-      createScriptConverter(lexicons, settings),
-    );
-  }
-  if (kind === 'wubi86') {
-    return engine;
-  }
-  return addMixedCandidates(engine, {
+function getMixedSources({
+  scheme: { kind },
+  lexicons,
+  userPhrases,
+  emojiVersion,
+}: EngineSources): MixedSources {
+  return {
     emoji: new EmojiIndex(lexicons, emojiVersion),
     phrases:
       kind === 'wubiPinyin'
@@ -142,6 +142,29 @@ export function createEngine(sources: EngineSources): InputEngine {
       kind === 't9' || kind === 'chord'
         ? null
         : new EnglishDictionary(lexicons),
-    canEnglishLead: kind === 'pinyin',
-  });
+    minFullPinyinLength: MIN_FULL_PINYIN_LENGTHS[kind] ?? Infinity,
+  };
+}
+
+/** Builds the engine of a Chinese scheme. Throws when one of its dictionaries cannot be opened. */
+export function createEngine(sources: EngineSources): InputEngine {
+  const { scheme, settings, lexicons, learning } = sources;
+  let engine = createSchemeEngine(sources);
+  if (scheme.importDetails?.engineKind === 'table') {
+    // An imported shape code types exactly its character.
+    return engine;
+  }
+  // The built-in dictionaries are Simplified; an imported one may be in either script.
+  if (settings.script === 'traditional' || scheme.kind === 'imported') {
+    engine = addScriptConversion(
+      engine,
+      createScriptConverter(lexicons, settings),
+    );
+  }
+  if (scheme.kind !== 'wubi86') {
+    engine = addMixedCandidates(engine, getMixedSources(sources));
+  }
+  // Typists select Wubi short codes without looking, so their order is fixed.
+  const minKeyCount = isWubi(scheme) ? WUBI_CODE_LENGTH : 1;
+  return addRememberedSelections(engine, learning, minKeyCount);
 }

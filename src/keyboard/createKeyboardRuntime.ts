@@ -24,12 +24,6 @@ export function createKeyboardRuntime(
     storage,
   });
 
-  function endSession(): void {
-    tools.reset();
-    session.end();
-    storage.close();
-  }
-
   let previousState = { isVisible: false, hasFullAccess: false };
   function applyHostState(): void {
     const { isVisible, hasFullAccess } = host.getState();
@@ -41,22 +35,19 @@ export function createKeyboardRuntime(
       return;
     }
     previousState = { isVisible, hasFullAccess };
-    if (wasVisible) {
-      endSession();
-    }
+    tools.closePanel();
     if (isVisible) {
+      // Also when only Full Access has changed, which keeps the Buffer's draft.
       storage.open({ hasFullAccess });
       session.start();
+    } else if (wasVisible) {
+      session.end();
+      storage.close();
     }
   }
 
   host.subscribe(applyHostState);
   host.subscribeToMemoryWarning(() => session.releaseCaches());
-  services.textProxy.subscribe(event => {
-    if (event === 'fieldChange' && services.textProxy.getTraits().isSecure) {
-      tools.reset();
-    }
-  });
   applyHostState();
   return { session, tools, storage, lexicons, services };
 }

@@ -5,6 +5,7 @@ import {
   type Selection,
   type TouchOffset,
 } from '../engine/InputEngine';
+import { isAddressCharacter, isAddressStart } from './addressInput';
 import { convertPunctuation } from './chinesePunctuation';
 import { Composer } from './Composer';
 import type { NextWordPredictor } from './NextWordPredictor';
@@ -17,11 +18,14 @@ const CONTEXT_LENGTH = 16;
 /** Keys compose; a commit inserts the text, feeds the learned data and leaves next-word suggestions. */
 export class ChineseTyping implements TypingMode {
   readonly composer: Composer;
+  /** While true, the characters of an address are inserted as they are. */
+  private isInAddress = false;
 
   constructor(
     private readonly engine: InputEngine,
     private readonly predictor: NextWordPredictor,
     private readonly output: TypingOutput,
+    private readonly detectsAddresses: boolean,
   ) {
     this.composer = new Composer(engine, {
       // Recent words come first because they are in the dictionary's script, whatever the output script.
@@ -32,14 +36,17 @@ export class ChineseTyping implements TypingMode {
   }
 
   typeCharacter(character: string, touchOffset: TouchOffset | null): void {
+    if (this.isInAddress && isAddressCharacter(character)) {
+      this.output.insertText(character);
+      return;
+    }
+    this.isInAddress = false;
     if (this.composer.acceptsKey(character)) {
       this.composer.typeKey(character, touchOffset);
     } else if (character === ' ' && this.composer.isComposing()) {
       this.composer.selectHighlighted();
     } else {
-      this.insertAfterComposition(() =>
-        convertPunctuation(character, this.output.getTextBefore()),
-      );
+      this.typeSymbol(character);
     }
   }
 
@@ -64,7 +71,10 @@ export class ChineseTyping implements TypingMode {
       this.predictor.predictions = [];
     } else {
       this.output.deleteBackward();
-      this.resetContext();
+      this.predictor.resetWords();
+      this.isInAddress &&= isAddressCharacter(
+        this.output.getTextBefore().slice(-1),
+      );
     }
   }
 
@@ -100,8 +110,11 @@ export class ChineseTyping implements TypingMode {
 
   finishWord(): void {}
 
+  separateWord(): void {}
+
   resetContext(): void {
     this.predictor.resetWords();
+    this.isInAddress = false;
   }
 
   shouldCapitalize(): boolean {
@@ -118,6 +131,24 @@ export class ChineseTyping implements TypingMode {
       candidateKind: 'prediction',
       candidates: predictions,
     };
+  }
+
+  private typeSymbol(character: string): void {
+    const keys = this.composer.getKeysBeforeCaret();
+    if (character === SEPARATOR_KEY && keys.endsWith(SEPARATOR_KEY)) {
+      return;
+    }
+    if (
+      this.detectsAddresses &&
+      isAddressStart(character, keys, this.output.getTextBefore())
+    ) {
+      this.isInAddress =
+        this.composer.commitRawText() && this.output.tryInsertText(character);
+    } else {
+      this.insertAfterComposition(() =>
+        convertPunctuation(character, this.output.getTextBefore()),
+      );
+    }
   }
 
   private insertAfterComposition(getText: () => string): void {

@@ -13,7 +13,7 @@ import { EMPTY_COMPOSITION, type CompositionState } from './sessionState';
 import { truncateSentence } from './truncateSentence';
 
 /** Enough to fill the candidate bar of a phone. */
-const FIRST_PAGE_SIZE = 8;
+export const FIRST_PAGE_SIZE = 8;
 
 export interface ComposerOutput {
   /** The end of the text before the composition. */
@@ -53,8 +53,10 @@ export class Composer {
   }
 
   typeKey(key: string, touchOffset: TouchOffset | null): void {
+    // The keys that a partial selection leaves are part of a sentence, not a code of their own.
     if (
       this.isComposing() &&
+      this.sequence.getSelections().length === 0 &&
       this.engine.shouldCommitBefore(key, this.sequence.getRemainingKeys()) &&
       !this.commitAll()
     ) {
@@ -237,6 +239,7 @@ export class Composer {
       .flatMap(selection => selection.candidate.words);
     const result = this.engine.decode({
       keys,
+      selectedKeys: this.sequence.getSelectedKeys(),
       touchOffsets: this.sequence.getRemainingTouchOffsets(),
       lockedSpellings: this.sequence.getLockedSpellings(),
       context:

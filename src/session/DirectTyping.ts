@@ -20,6 +20,8 @@ export class DirectTyping implements TypingMode {
 
   finishWord(): void {}
 
+  separateWord(): void {}
+
   resetContext(): void {}
 
   shouldCapitalize(): boolean {

@@ -40,6 +40,16 @@ export class EnglishTyping implements TypingMode {
     this.input.finishWord(this.output, this.output.getTraits());
   }
 
+  separateWord(): void {
+    const { output } = this;
+    if (
+      /\S/.test(output.getTextBefore().slice(-1)) &&
+      output.getTextAfter() === ''
+    ) {
+      output.insertText(' ');
+    }
+  }
+
   resetContext(): void {
     this.input.reset();
     this.showsSuggestions = false;

@@ -36,6 +36,10 @@ export class KeySequence {
     );
   }
 
+  getSelectedKeys(): string {
+    return this.keys.slice(0, this.getConsumedKeyCount());
+  }
+
   getRemainingKeys(): string {
     return this.keys.slice(this.getConsumedKeyCount());
   }

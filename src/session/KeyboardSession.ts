@@ -269,6 +269,7 @@ export class KeyboardSession {
     if (behavior === 'endSearch') {
       this.output.endSearch();
     } else if (behavior === 'endBlock') {
+      this.typing.separateWord();
       this.buffer.endBlock();
     } else {
       this.dependencies.textProxy.performReturn();

@@ -10,6 +10,8 @@ export interface TypingMode {
   forgetCandidate(index: number): void;
   /** Applies a pending correction before Return, as a space would. */
   finishWord(): void;
+  /** Before a Buffer block ends: blocks join as they are, so a language with spaces needs one here. */
+  separateWord(): void;
   /** Forgets the preceding words, because the caret no longer follows them. A composition stays. */
   resetContext(): void;
   shouldCapitalize(): boolean;

@@ -71,7 +71,10 @@ export class TypingOutput implements TextTarget {
   }
 
   getTextBefore(): string {
-    return this.getTarget().getTextBefore();
+    const target = this.getTarget();
+    const precedingText =
+      target === this.buffer.target ? this.buffer.getPrecedingText() : '';
+    return precedingText + target.getTextBefore();
   }
 
   getTextAfter(): string {
@@ -119,7 +122,7 @@ export class TypingOutput implements TextTarget {
   private describeCaret(): string {
     const textBefore = this.getTraits().isSecure
       ? ''
-      : this.getTextBefore().slice(-SNAPSHOT_LENGTH);
+      : this.getTarget().getTextBefore().slice(-SNAPSHOT_LENGTH);
     return `${this.getReturnBehavior()}:${textBefore}`;
   }
 

@@ -54,9 +54,12 @@ export function createTypingMode(
       predictNextWords(lexicons, context, limit),
     convertWord: word => scriptConverter.convertWord(word),
   });
+  // Elsewhere `www` is a code, or the keys are not letters.
+  const detectsAddresses = scheme.kind === 'pinyin';
   return new ChineseTyping(
     createEngine({ ...sources, scheme, settings, directories }),
     predictor,
     output,
+    detectsAddresses,
   );
 }

@@ -6,6 +6,13 @@ test.each([
   ['3.14', '3.14'],
   ['12:30', '12:30'],
   ['"hao"', '“好”'],
+  ["xi''an ", '西安'],
+  ['www.abc.com,nihao ', 'www.abc.com，你好'],
+  ['https://a.cn/b?c=1 nihao ', 'https://a.cn/b?c=1 你好'],
+  ['www.abd{Backspace}c.cn', 'www.abc.cn'],
+  ['12345@qq.com', '12345@qq.com'],
+  ['li{Return}@qq.com', 'li@qq.com'],
+  ['nihao@dajia ', '你好@大家'],
 ])('%s types %s', async (keys, expectedText) => {
   const { typeKeys, textProxy } = await createSessionFixture();
 

@@ -73,7 +73,7 @@ export class DraftEditor implements TextTarget {
     this.applyEdit({ ...this.draft, caret: { blockIndex, offset: null } });
   }
 
-  /** Stops at the block's start, so that a correction never joins the words of two blocks. */
+  /** Stops at the start of the caret's block. */
   getTextBefore(): string {
     return getCaretContext(this.draft).before;
   }

@@ -8,7 +8,7 @@ import {
   type Caret,
   type Draft,
 } from './blocks';
-import { appendClauses } from './segmentation';
+import { appendClauses, isClauseComplete } from './segmentation';
 
 // Each operation returns `draft` itself when it changes nothing.
 
@@ -22,6 +22,29 @@ export function getCaretContext({ blocks, caret }: Draft) {
     before: text.slice(0, caret.offset),
     after: text.slice(caret.offset),
   };
+}
+
+/** Enough to hold a sentence start or an opening quote. */
+const PRECEDING_TEXT_LENGTH = 200;
+
+/**
+ * The end of what precedes the caret's block: `fieldText`, then the earlier blocks. Unless it is empty it ends with
+ * whitespace, so that a correction never joins the words of two blocks.
+ */
+export function getPrecedingText(
+  { blocks, caret }: Draft,
+  fieldText: string,
+): string {
+  let text = '';
+  for (
+    let index = caret.blockIndex - 1;
+    index >= 0 && text.length < PRECEDING_TEXT_LENGTH;
+    index--
+  ) {
+    text = blocks[index].text + text;
+  }
+  text = (fieldText + text).slice(-PRECEDING_TEXT_LENGTH);
+  return /\S$/.test(text) ? `${text} ` : text;
 }
 
 export function insertAtCaret(draft: Draft, text: string): Draft {
@@ -103,7 +126,10 @@ export function deleteBeforeCaret(draft: Draft): Draft {
     };
   }
   const blocks = spliceBlocks(draft.blocks, caret.blockIndex, 1, []);
-  const continuesTypedBlock = blocks[caret.blockIndex - 1]?.origin === 'typed';
+  const previous: BufferBlock | undefined = blocks[caret.blockIndex - 1];
+  // A block that Return ended stays ended.
+  const continuesTypedBlock =
+    previous?.origin === 'typed' && isClauseComplete(previous.text);
   return {
     blocks,
     caret: continuesTypedBlock

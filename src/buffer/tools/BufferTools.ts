@@ -151,10 +151,6 @@ export class BufferTools {
     }
   }
 
-  reset(): void {
-    this.closePanel();
-  }
-
   private hasUserSelection(): boolean {
     const { isEditing, selectedIds } = this.buffer.state.getState();
     const { panel } = this.store.getState();

@@ -10,7 +10,7 @@ import {
 import { canAssistTyping, canLearn, isCapitalExpected } from './fieldRules';
 import {
   adjustSpace,
-  revertCorrectionInAddress,
+  restoreAddressStart,
   type Correction,
   type LastEdit,
 } from './lastEdit';
@@ -57,7 +57,7 @@ export class EnglishInput {
     if (!isAssisted) {
       target.insertText(character);
     } else if (spaceEdit === null) {
-      revertCorrectionInAddress(target, lastEdit, character);
+      restoreAddressStart(target, lastEdit, character);
       if (WORD_ENDING.test(character)) {
         this.endWord(target, field, character);
       } else {

@@ -7,13 +7,20 @@ import { EnglishDictionary } from './EnglishDictionary';
 import { getWordCode } from './englishFormat';
 import { LearnedEnglish } from './LearnedEnglish';
 import { applyLetterCase } from './letterCase';
-import { WordRanker, sortWords, type TypedWord } from './WordRanker';
+import {
+  WordRanker,
+  sortWords,
+  type RankedWord,
+  type TypedWord,
+} from './WordRanker';
 
 const SUGGESTION_COUNT = 5;
 const EMOJI_INDEX = 3;
 /** Shorter keywords are country codes and letters. */
 const MIN_EMOJI_KEYWORD_LENGTH = 3;
 const MIN_UNFINISHED_LENGTH = 4;
+/** A correction that only adds letters must be this much better than every other word. */
+const COMPLETION_COST_MARGIN = 10;
 const MAX_LEARNED_LENGTH = 32;
 
 export interface EnglishSources {
@@ -60,6 +67,27 @@ function removeDuplicates(suggestions: readonly Suggestion[]): Suggestion[] {
   return suggestions.filter(({ text }, index) => texts.indexOf(text) === index);
 }
 
+/**
+ * Whether `code` is more likely the start of a word than a misspelled `correction`: `tomor` is not "tumor", and `hel`
+ * starts "help" as well as "hell".
+ */
+function isUnfinished(
+  code: string,
+  correction: string,
+  ranked: readonly RankedWord[],
+): boolean {
+  const correctionCode = getWordCode(correction);
+  if (correctionCode === code) {
+    return false;
+  }
+  const [best] = ranked;
+  const alternative = ranked.find(word => word.text !== correction);
+  if (correctionCode.startsWith(code) && alternative !== undefined) {
+    return alternative.cost < best.cost + COMPLETION_COST_MARGIN;
+  }
+  return code.length >= MIN_UNFINISHED_LENGTH && best.text !== correction;
+}
+
 /** Builds the suggestion bar's lists and keeps the learned data behind them. It never touches the text. */
 export class EnglishSuggester {
   private readonly dictionary: EnglishDictionary;
@@ -94,17 +122,11 @@ export class EnglishSuggester {
         ranked.some(each => each.isLearned && each.text === word),
       );
     const ownWord = this.ranker.findDictionaryWord(typed.text);
-    // `tomor` is more likely the start of "tomorrow" than a misspelled "tumor".
-    const isUnfinished =
-      code.length >= MIN_UNFINISHED_LENGTH &&
-      correction !== null &&
-      getWordCode(correction) !== code &&
-      ranked[0].text !== correction;
     const isCorrected =
       canCorrect &&
       correction !== null &&
       phrases.length === 0 &&
-      !isUnfinished;
+      !isUnfinished(code, correction, ranked);
     const candidates = removeDuplicates([
       ...(ownWord?.isOffensive
         ? []

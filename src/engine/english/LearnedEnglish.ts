@@ -12,6 +12,8 @@ export interface LearnedEnglishWord {
   code: string;
   text: string;
   count: number;
+  /** 0 for a word that was only typed. */
+  lastSelected: number;
   isConfirmed: boolean;
 }
 
@@ -74,5 +76,5 @@ function convertWord({
   lastSelected,
 }: LearnedWord): LearnedEnglishWord {
   const isConfirmed = count >= MIN_CONFIRMING_COUNT || lastSelected > 0;
-  return { code, text, count, isConfirmed };
+  return { code, text, count, lastSelected, isConfirmed };
 }

@@ -1,20 +1,23 @@
 import type { TouchOffset } from '../InputEngine';
+import { isPinyinName } from '../mixed/pinyinSpellings';
 import { EDIT_COSTS } from './editCosts';
 import type { EnglishDictionary, EnglishWord } from './EnglishDictionary';
 import { getWordCode } from './englishFormat';
-import type { LearnedEnglish } from './LearnedEnglish';
+import type { LearnedEnglish, LearnedEnglishWord } from './LearnedEnglish';
 import { applyLetterCase, isCapitalized } from './letterCase';
 
 // Costs are on the lexicon's scale: 25 for each factor of ten of probability.
 const COMPLETION_COST = 20;
 const MISSED_CAPITAL_COST = 20;
 const LEARNED_WORD_COST = 110;
+/** Below all but the most common words, and equal for all selections, so that the latest one leads. */
+const SELECTED_WORD_COST = 65;
 const LEARNED_COST_PER_DOUBLING = 8;
 /** A word outside the dictionary is the less likely the longer it is. */
 const UNKNOWN_BASE_COST = 115;
 const UNKNOWN_COST_PER_LETTER = 18;
 const MAX_UNKNOWN_COST = 250;
-/** An unknown word with a capital inside a sentence is probably a name. */
+/** An unknown word with a capital inside a sentence, or one that spells Pinyin, is probably a name. */
 const NAME_DISCOUNT = 50;
 /** A valid word gives way only to a much more common form of the same letters: "cant" to "can't". */
 const FORM_CORRECTION_MARGIN = 45;
@@ -110,12 +113,10 @@ export class WordRanker {
       });
     const learnedWords = this.learned
       .completeWord(code)
-      .map(({ text, count }) => ({
-        text,
-        cost:
-          LEARNED_WORD_COST -
-          LEARNED_COST_PER_DOUBLING * Math.log2(count) +
-          getCompletionCost(text),
+      .sort((left, right) => right.lastSelected - left.lastSelected)
+      .map(word => ({
+        text: word.text,
+        cost: getLearnedCost(word) + getCompletionCost(word.text),
         isLearned: true,
       }));
     return sortWords([...words, ...learnedWords]);
@@ -177,12 +178,21 @@ export class WordRanker {
   }
 }
 
+function getLearnedCost({ count, lastSelected }: LearnedEnglishWord): number {
+  return lastSelected > 0
+    ? SELECTED_WORD_COST
+    : LEARNED_WORD_COST - LEARNED_COST_PER_DOUBLING * Math.log2(count);
+}
+
 function getUnknownCost({ text, isSentenceStart }: TypedWord): number {
   const cost = Math.min(
     UNKNOWN_BASE_COST + UNKNOWN_COST_PER_LETTER * text.length,
     MAX_UNKNOWN_COST,
   );
-  return isCapitalized(text) && !isSentenceStart ? cost - NAME_DISCOUNT : cost;
+  const isName =
+    (isCapitalized(text) && !isSentenceStart) ||
+    isPinyinName(text.toLowerCase());
+  return isName ? cost - NAME_DISCOUNT : cost;
 }
 
 export function sortWords(words: RankedWord[]): RankedWord[] {

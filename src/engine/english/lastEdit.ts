@@ -4,6 +4,7 @@ import { replaceTextBefore } from './replaceTextBefore';
 const CLOSING_PUNCTUATION = /^[.,!?;:)]$/;
 /** After `name.` or `http:`, these show that the word was the start of an address. */
 const ADDRESS_CONTINUATION = /^[.:][\w/]$/;
+const CAPITALIZED_ADDRESS_START = /\b(?:Www\.|Https?:)$/;
 const WORD_AND_SPACE = /[\w)"'’”] $/;
 
 export interface Correction {
@@ -46,7 +47,8 @@ export function adjustSpace(
   return isFullStop ? { kind: 'other' } : null;
 }
 
-export function revertCorrectionInAddress(
+/** Undoes a correction or an automatic capital when `character` shows that the word starts an address. */
+export function restoreAddressStart(
   target: TextTarget,
   lastEdit: LastEdit,
   character: string,
@@ -57,5 +59,15 @@ export function revertCorrectionInAddress(
   ) {
     const { text, typedText, ending } = lastEdit;
     replaceTextBefore(target, text + ending, typedText + ending);
+  }
+  const [addressStart] =
+    CAPITALIZED_ADDRESS_START.exec(
+      target.getTextBefore().slice(-' Https:'.length),
+    ) ?? [];
+  if (
+    addressStart &&
+    ADDRESS_CONTINUATION.test(addressStart.slice(-1) + character)
+  ) {
+    replaceTextBefore(target, addressStart, addressStart.toLowerCase());
   }
 }

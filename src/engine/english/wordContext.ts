@@ -7,7 +7,7 @@ const WORD_TOKEN =
   /^([("'‘“[]*)([A-Za-z]+(?:['’][A-Za-z]+)*)([.,!?;:)"'’”\]]*)$/;
 const WORD_CONTINUATION = /^['’]?[\w@\u00c0-\u024f]/;
 const SENTENCE_START = /(?:^|\n|[.!?]["'’”)]*\s|[。！？])\s*["'‘“(]*$/;
-const ABBREVIATION_END = /(?:^|\W)(?:e\.g|i\.e|etc|vs|a\.m|p\.m|\.\.)\.\s+$/i;
+const ABBREVIATION_END = /(?:^|\W)(?:[a-z]\.[a-z]|etc|vs|\.\.)\.\s+$/i;
 
 export interface WordContext {
   /** The last word before the caret. Empty after a space, and inside an address, a number or a code. */

@@ -3,11 +3,12 @@ import type { EnglishDictionary } from '../english/EnglishDictionary';
 import type { Candidate, InputEngine } from '../InputEngine';
 import {
   createLiteralCandidate,
+  createPhraseCandidate,
   prependCandidates,
   readNext,
 } from './candidateSequences';
-import { isPinyinPrefix } from './isPinyinPrefix';
-import { transformDecoding } from './transformDecoding';
+import { isPinyinPrefix } from './pinyinSpellings';
+import { transformDecoding } from './overrideEngine';
 import type { UserPhraseIndex } from './UserPhraseIndex';
 
 /** Unless the keys are clearly English, words and emoji follow this many conversions of the whole input. */
@@ -26,8 +27,8 @@ export interface MixedSources {
   phrases: UserPhraseIndex | null;
   /** Null when the keys are not letters. */
   english: EnglishDictionary | null;
-  /** Whether the keys are full Pinyin, so that an English word may lead when they spell no syllables. */
-  canEnglishLead: boolean;
+  /** From this many keys on they can only be full Pinyin, so an English word may lead when they spell no syllables. */
+  minFullPinyinLength: number;
 }
 
 /** One emoji for one of the best conversions, unless `keys` only abbreviate it. */
@@ -51,7 +52,7 @@ function findEmoji(
 
 /** The English word or completion for `keys`, and how many conversions precede it. */
 function findEnglishWord(
-  { english, canEnglishLead }: MixedSources,
+  { english, minFullPinyinLength }: MixedSources,
   keys: string,
 ): { text: string; index: number } | null {
   if (
@@ -61,7 +62,8 @@ function findEnglishWord(
   ) {
     return null;
   }
-  const isNotPinyin = canEnglishLead && !isPinyinPrefix(keys);
+  const isNotPinyin =
+    keys.length >= minFullPinyinLength && !isPinyinPrefix(keys);
   const isEnglishLikely =
     isNotPinyin && keys.length >= MIN_LEADING_ENGLISH_LENGTH;
   const word = english.findWords(keys).find(each => !each.isOffensive);
@@ -103,8 +105,7 @@ export function addMixedCandidates(
         conversions.push(next);
         next = readNext(source);
       }
-      const createLiterals = (texts: readonly string[]) =>
-        texts.map(text => createLiteralCandidate(text, keys));
+      const phrases = sources.phrases?.findTexts(keys) ?? [];
       const emoji = findEmoji(sources.emoji, conversions, keys);
       const english = findEnglishWord(sources, keys);
       // A conversion that the user has chosen for these keys stays first.
@@ -121,9 +122,9 @@ export function addMixedCandidates(
       }
       const candidates = prependCandidates(
         [
-          ...createLiterals(sources.phrases?.findTexts(keys) ?? []),
+          ...phrases.map(text => createPhraseCandidate(text, keys)),
           ...conversions,
-          ...createLiterals(emoji),
+          ...emoji.map(text => createLiteralCandidate(text, keys)),
           ...(next === null ? [] : [next]),
         ],
         source,

@@ -27,6 +27,21 @@ export function readNext(source: Iterator<Candidate>): Candidate | null {
   return result.done ? null : result.value;
 }
 
+export function readCandidates(
+  source: Iterator<Candidate>,
+  maxCount: number,
+): Candidate[] {
+  const candidates: Candidate[] = [];
+  while (candidates.length < maxCount) {
+    const candidate = readNext(source);
+    if (candidate === null) {
+      break;
+    }
+    candidates.push(candidate);
+  }
+  return candidates;
+}
+
 export function prependCandidates(
   leading: readonly Candidate[],
   source: Iterator<Candidate>,
@@ -35,7 +50,7 @@ export function prependCandidates(
   return createSequence(() => leading[index++] ?? readNext(source));
 }
 
-/** A candidate that is inserted as it is: it is neither converted nor learned. */
+/** A candidate that is inserted as it is: it has no words to convert or to learn. */
 export function createLiteralCandidate(text: string, keys: string): Candidate {
   return {
     text,
@@ -44,4 +59,8 @@ export function createLiteralCandidate(text: string, keys: string): Candidate {
     words: [],
     isLearned: false,
   };
+}
+
+export function createPhraseCandidate(text: string, keys: string): Candidate {
+  return { ...createLiteralCandidate(text, keys), isUserPhrase: true };
 }

@@ -1,6 +1,6 @@
 import type { Candidate, InputEngine } from '../InputEngine';
 import { createSequence, readNext } from '../mixed/candidateSequences';
-import { transformDecoding } from '../mixed/transformDecoding';
+import { transformDecoding } from '../mixed/overrideEngine';
 import type { ScriptConverter } from './createScriptConverter';
 
 /** Converts what candidates show and insert. Their words stay in the dictionary's script, for learning. */

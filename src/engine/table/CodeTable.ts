@@ -2,7 +2,7 @@ import type { Lexicon } from '../../lexicon/Lexicon';
 import type { LearnedWord, UserPhrase } from '../../storage/models';
 import type { LearningRepository } from '../../storage/repositories';
 import type { Candidate, Selection } from '../InputEngine';
-import { createLiteralCandidate } from '../mixed/candidateSequences';
+import { createPhraseCandidate } from '../mixed/candidateSequences';
 import { UserPhraseIndex } from '../mixed/UserPhraseIndex';
 import type { TableOptions } from './TableOptions';
 
@@ -45,7 +45,7 @@ export class CodeTable {
     return [
       ...this.phrases
         .findTexts(code)
-        .map(text => createLiteralCandidate(text, code)),
+        .map(text => createPhraseCandidate(text, code)),
       ...learnedCandidates,
       ...this.findEntryTexts(code, this.sources.options.rareEntryCost).map(
         text => createWordCandidate(text, code),
@@ -122,7 +122,7 @@ export class CodeTable {
   }
 
   /** Typists select short codes without looking, so learning never changes their order. */
-  private isFullCode(code: string): boolean {
+  isFullCode(code: string): boolean {
     const { maxCodeLength } = this.sources.options;
     return code.length >= (maxCodeLength || DEFAULT_FULL_CODE_LENGTH);
   }

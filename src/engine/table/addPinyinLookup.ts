@@ -4,6 +4,7 @@ import { createSequence, readNext } from '../mixed/candidateSequences';
 import { addWubiComment } from './wubiCodes';
 
 const LOOKUP_KEY = 'z';
+const MAX_COMMENTED_PHRASE_LENGTH = 4;
 
 const NO_CANDIDATES: DecodeResult = {
   keyLabels: [LOOKUP_KEY],
@@ -23,24 +24,28 @@ export function addPinyinLookup(
   pinyinEngine: InputEngine,
   wubiLexicon: Lexicon,
 ): InputEngine {
-  function decodeLookup(input: DecodeInput): DecodeResult {
-    const keys = input.keys.slice(1);
+  /** `prefix` is the lookup key, or empty once a partial selection has consumed it. */
+  function decodeLookup(input: DecodeInput, prefix: string): DecodeResult {
+    const keys = input.keys.slice(prefix.length);
     if (keys === '') {
       return NO_CANDIDATES;
     }
-    const touchOffsets = input.touchOffsets.slice(1);
+    const touchOffsets = input.touchOffsets.slice(prefix.length);
     const result = pinyinEngine.decode({ ...input, keys, touchOffsets });
     return {
       ...result,
-      keyLabels: [`${LOOKUP_KEY} `, ...result.keyLabels],
+      keyLabels: [...Array.from(prefix, key => `${key} `), ...result.keyLabels],
       rawText: input.keys,
       candidates: createSequence(() => {
         const candidate = readNext(result.candidates);
         return (
           candidate && {
-            ...addWubiComment(wubiLexicon, candidate),
-            // A word also finds its first character. Choosing that ends the lookup, since the rest is no Wubi code.
-            keyCount: input.keys.length,
+            ...addWubiComment(
+              wubiLexicon,
+              candidate,
+              MAX_COMMENTED_PHRASE_LENGTH,
+            ),
+            keyCount: prefix.length + candidate.keyCount,
           }
         );
       }),
@@ -54,12 +59,18 @@ export function addPinyinLookup(
         : wubiEngine.acceptsKey(key, keys),
     shouldCommitBefore: (key, keys) =>
       !isLookup(keys) && wubiEngine.shouldCommitBefore(key, keys),
-    decode: input =>
-      isLookup(input.keys) ? decodeLookup(input) : wubiEngine.decode(input),
+    decode(input) {
+      if (isLookup(input.selectedKeys ?? '')) {
+        return decodeLookup(input, '');
+      }
+      return isLookup(input.keys)
+        ? decodeLookup(input, LOOKUP_KEY)
+        : wubiEngine.decode(input);
+    },
     learnCommit(commit) {
-      const [selection] = commit.selections;
-      if (isLookup(selection.keys)) {
-        const selections = [{ ...selection, keys: selection.keys.slice(1) }];
+      const [first, ...others] = commit.selections;
+      if (isLookup(first.keys)) {
+        const selections = [{ ...first, keys: first.keys.slice(1) }, ...others];
         pinyinEngine.learnCommit({ ...commit, selections });
       } else {
         wubiEngine.learnCommit(commit);

@@ -4,9 +4,13 @@ import {
   prependCandidates,
   readNext,
 } from '../mixed/candidateSequences';
-import { isPinyinPrefix } from '../mixed/isPinyinPrefix';
+import { isPinyinPrefix } from '../mixed/pinyinSpellings';
 import { CodeTable, type CodeTableSources } from './CodeTable';
+import { createTableEngine } from './createTableEngine';
 import { addWubiComment } from './wubiCodes';
+
+/** The codes of more characters would push the other candidates out of the bar. */
+const MAX_COMMENTED_PHRASE_LENGTH = 2;
 
 /** Wubi and Pinyin in one list. Exact Wubi matches lead, so that codes work as they do without Pinyin. */
 export function createWubiPinyinEngine(
@@ -14,6 +18,7 @@ export function createWubiPinyinEngine(
   pinyinEngine: InputEngine,
 ): InputEngine {
   const table = new CodeTable(sources);
+  const tableEngine = createTableEngine(sources);
 
   /** Alternates when the keys spell Pinyin; otherwise Pinyin, which can only be abbreviated, comes last. */
   function mergeCandidates(
@@ -24,7 +29,10 @@ export function createWubiPinyinEngine(
     const completions = table.completeCode(keys);
     const readPinyin = () => {
       const candidate = readNext(pinyinCandidates);
-      return candidate && addWubiComment(sources.lexicon, candidate);
+      return (
+        candidate &&
+        addWubiComment(sources.lexicon, candidate, MAX_COMMENTED_PHRASE_LENGTH)
+      );
     };
     let isPinyinTurn = false;
     return createSequence(() => {
@@ -45,9 +53,13 @@ export function createWubiPinyinEngine(
       table.isCodeFinished(keys, key) && !isPinyinPrefix(keys + key),
     decode(input) {
       const { keys } = input;
-      const result = pinyinEngine.decode(input);
       const matches = table.findMatches(keys);
       const isPinyin = isPinyinPrefix(keys);
+      // Abbreviated Pinyin after a full code (我去帮 for `wqvb`) is never what the user meant.
+      if (!isPinyin && matches.length > 0 && table.isFullCode(keys)) {
+        return tableEngine.decode(input);
+      }
+      const result = pinyinEngine.decode(input);
       const showsSyllables =
         matches.length === 0 &&
         (isPinyin || keys.length > sources.options.maxCodeLength);

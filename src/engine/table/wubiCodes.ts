@@ -47,13 +47,14 @@ export function getWubiCode(
   return codes.length === 1 ? codes[0] : encodeWubiPhrase(codes);
 }
 
-/** Shows keys that type the candidate: its code, or each character's code when the table lacks the phrase. */
+/** Shows the candidate's code. A phrase of at most `maxPhraseLength` that the table lacks shows each character's. */
 export function addWubiComment(
   lexicon: Lexicon,
   candidate: Candidate,
+  maxPhraseLength: number,
 ): Candidate {
   const { text } = candidate;
-  const isShort = text.length <= WUBI_CODE_LENGTH;
+  const isShort = text.length <= maxPhraseLength;
   const comment =
     findFullCode(lexicon, text) ??
     (isShort ? findCharacterCodes(lexicon, text)?.join(' ') : null);

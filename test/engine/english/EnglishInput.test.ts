@@ -66,6 +66,9 @@ describe('correction', () => {
     ['monday in london ', 'Monday in London '],
     ['iphone ', 'iPhone '],
     ['thankyou ', 'thank you '],
+    ['it wil stil work ', 'it will still work '],
+    ['Www.abc.com ', 'www.abc.com '],
+    ['Https://abc.com ', 'https://abc.com '],
   ])('"%s" becomes "%s"', async (keys, expected) => {
     expect((await createFixture()).typeKeys(keys)).toBe(expected);
   });
@@ -78,6 +81,9 @@ describe('correction', () => {
     'TEH ',
     'see you tomor ',
     'ask Meilin and Jun ',
+    'Zhang too. Liu too. Xiaoming too. ',
+    'my friend zhang ',
+    'hel ',
     'teh2 ',
     'teh@exmaple.com ',
     'teh.example ',
@@ -244,6 +250,7 @@ describe('punctuation and capitals', () => {
     [{ capitalization: 'sentences' }, 'Hi ', false],
     [{ capitalization: 'sentences' }, 'example.', false],
     [{ capitalization: 'sentences' }, 'fruit, e.g. ', false],
+    [{ capitalization: 'sentences' }, 'in the U.S. ', false],
     [{ capitalization: 'words' }, 'Li ', true],
     [{ capitalization: 'characters' }, 'AB', true],
     [{ capitalization: 'none' }, '', false],
@@ -263,6 +270,16 @@ describe('learning', () => {
     expect(listTexts()).not.toContain('kubectl');
     typeKeys('ctl kubectl kube');
     expect(listTexts()).toContain('kubectl');
+  });
+
+  test('the latest selection leads the completions', async () => {
+    const { typeKeys, selectText, listTexts } = await createFixture();
+    typeKeys('hel');
+    selectText('help');
+    typeKeys('. hel');
+    selectText('hello');
+    typeKeys('. hel');
+    expect(listTexts().slice(0, 3)).toEqual(['hel', 'hello', 'help']);
   });
 
   test('a word pair leads the predictions', async () => {

@@ -33,3 +33,16 @@ export function isPinyinPrefix(keys: string): boolean {
   }
   return false;
 }
+
+/** Whether `letters` spell a Chinese name: whole syllables that each start with a consonant, as `xiaoming` does. */
+export function isPinyinName(letters: string): boolean {
+  return (
+    /^[^aeiou]/.test(letters) &&
+    Array.from(letters.slice(0, MAX_SYLLABLE_LENGTH)).some(
+      (_, index) =>
+        PINYIN_SYLLABLES.includes(letters.slice(0, index + 1)) &&
+        (index + 1 === letters.length ||
+          isPinyinName(letters.slice(index + 1))),
+    )
+  );
+}
