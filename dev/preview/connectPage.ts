@@ -100,7 +100,7 @@ function getKeyAction(
 ): (() => void) | undefined {
   const { isComposing, scheme } = session.mode.getState();
   const { highlightedIndex } = session.composition.getState();
-  if (/^[1-9]$/.test(event.key) && isComposing && scheme.kind !== 't9') {
+  if (/^[1-9]$/.test(event.key) && isComposing && scheme.layoutId !== 't9') {
     return () => session.selectCandidate(Number(event.key) - 1);
   }
   if (event.key.length === 1) {
