@@ -15,7 +15,10 @@ export function sendTouchEvent(
   touch: TestTouch,
   ...handlerNames: (keyof ViewProps)[]
 ): void {
-  const event = { nativeEvent: { changedTouches: [touch] } };
+  const event = {
+    nativeEvent: { changedTouches: [touch] },
+    preventDefault() {},
+  };
   handlerNames.forEach(name =>
     act(() => (view.props[name] as (touchEvent: object) => void)(event)),
   );

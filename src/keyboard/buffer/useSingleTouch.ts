@@ -44,6 +44,8 @@ export function useSingleTouch({
 
   function handleEnd(event: GestureResponderEvent) {
     if (findTouch(event)) {
+      // The touch must not also press a view that replaces this one.
+      event.preventDefault();
       touchId.current = null;
       onRelease();
     }
