@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   texts: { flex: 1 },
-  text: { fontSize: 14, lineHeight: 20 },
+  text: { flexShrink: 1, fontSize: 14, lineHeight: 20 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,12 @@ import { useColors } from '../hooks/useColors';
 import { useBottomInset } from '../hooks/useListContentStyle';
 import { useStrings } from '../hooks/useStrings';
 import { componentStrings } from '../localization/componentStrings';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../styles/metrics';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '../styles/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -73,7 +78,11 @@ export function PreviewDock({ isBesideContent, children }: PreviewDockProps) {
           color={isExpanded ? colors.secondaryText : colors.primaryText}
         />
         {!isExpanded && (
-          <AppText variant="label" tone="primary">
+          <AppText
+            variant="label"
+            tone="primary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {strings.keyboardPreview}
           </AppText>
         )}

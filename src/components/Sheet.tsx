@@ -23,6 +23,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../styles/metrics';
 import { AppText } from './AppText';
 import { useDiscardConfirmation } from './ConfirmationProvider';
 import { IconButton } from './IconButton';
+import { useScreenHiding } from './SheetProvider';
 
 interface SheetProps {
   isOpen: boolean;
@@ -60,6 +61,7 @@ export function Sheet({
   const isPresented = useRef(false);
   const { scrollViewRef, scrollViewProps, contentRef, focusedInputRef } =
     useFocusedInputScroll<BottomSheetScrollViewMethods>();
+  useScreenHiding(isOpen);
 
   const requestClose = async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) {

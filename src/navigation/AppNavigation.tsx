@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { SheetProvider } from '../components/SheetProvider';
 import { useAppServices } from '../hooks/useAppRuntime';
 import { useColors } from '../hooks/useColors';
 import { useEnvironment } from '../hooks/useEnvironment';
@@ -50,9 +50,9 @@ export function AppNavigation() {
 
   return (
     <NavigationContainer theme={theme} onStateChange={reloadStoredData}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -6,6 +7,7 @@ import { PushedScreen } from '../../components/PushedScreen';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSettings, useUpdateSettings } from '../../hooks/useAppState';
 import { useColors } from '../../hooks/useColors';
 import { useStrings } from '../../hooks/useStrings';
@@ -21,31 +23,30 @@ function IntervalStepper() {
   const strings = useStrings(toolsStrings);
   const { timedIntervalSec } = useSettings();
   const updateSettings = useUpdateSettings();
+  const [announcement, setAnnouncement] = useState<string>();
+  useAnnouncement(announcement);
+
+  function changeInterval(intervalSec: number) {
+    updateSettings({ timedIntervalSec: intervalSec });
+    setAnnouncement(strings.seconds(intervalSec));
+  }
+
   return (
     <View style={[styles.stepper, { backgroundColor: colors.controlFill }]}>
       <IconButton
         icon="remove"
         label={strings.shorterInterval}
         isDisabled={timedIntervalSec <= MIN_TIMED_INTERVAL_SEC}
-        onPress={() =>
-          updateSettings({ timedIntervalSec: timedIntervalSec - 1 })
-        }
+        onPress={() => changeInterval(timedIntervalSec - 1)}
       />
-      <AppText
-        aria-live="polite"
-        variant="heading"
-        isCentered
-        style={styles.value}
-      >
+      <AppText variant="heading" isCentered style={styles.value}>
         {strings.seconds(timedIntervalSec)}
       </AppText>
       <IconButton
         icon="add"
         label={strings.longerInterval}
         isDisabled={timedIntervalSec >= MAX_TIMED_INTERVAL_SEC}
-        onPress={() =>
-          updateSettings({ timedIntervalSec: timedIntervalSec + 1 })
-        }
+        onPress={() => changeInterval(timedIntervalSec + 1)}
       />
     </View>
   );
