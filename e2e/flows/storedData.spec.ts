@@ -93,7 +93,7 @@ test('clips deleted in the app leave the keyboard’s list', async ({
   };
   await phone.open({ hasFullAccess: true });
   await addSampleClips(phone);
-  await openScreen(phone, 'Tools', 'Clipboard History', 'Delete 明天', 'Undo');
+  await openScreen(phone, 'Tools', 'Clipboard history', 'Delete 明天', 'Undo');
   // The swipe reveals its button where the row's own one was.
   const { x, y } = await phone.getCenter(page.getByLabel('Delete 取件码'));
   await phone.drag(page.getByText('取件码'), { x: -120, y: 0 });
@@ -107,7 +107,7 @@ test('clips deleted in the app leave the keyboard’s list', async ({
     /me@/,
   ]);
 
-  await openScreen(phone, 'Tools', 'Clipboard History', 'Clear', 'Clear all');
+  await openScreen(phone, 'Tools', 'Clipboard history', 'Clear', 'Clear all');
 
   await expect(await showClips()).toHaveCount(0);
   expect(await phone.getSystemEvents()).toEqual([]);

@@ -2,7 +2,7 @@ import { defineStrings } from './defineStrings';
 
 export const clipboardHistoryStrings = defineStrings({
   en: {
-    title: 'Clipboard History',
+    title: 'Clipboard history',
     today: 'Today',
     yesterday: 'Yesterday',
     footnote: (count: number) =>

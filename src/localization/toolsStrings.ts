@@ -41,7 +41,7 @@ export const toolsStrings = defineStrings({
     off: 'Off',
     translation: 'Translation',
     translationCaption: 'Download languages',
-    clipboardHistory: 'Clipboard History',
+    clipboardHistory: 'Clipboard history',
     userPhrases: 'User phrases',
     learnedWords: 'Learned words',
     backup: 'Backup and restore',

@@ -12,7 +12,7 @@ test('opening a history of 3 entries shows them without reading the system clipb
   ['clip 1', 'clip 2', 'clip 3'].forEach(app.clipboard.addEntry);
   await renderCompanionApp(device);
 
-  await pressTexts('Tools', 'Clipboard History');
+  await pressTexts('Tools', 'Clipboard history');
 
   expect(
     screen.getAllByText(/^clip \d$/).map(row => row.props.children),
