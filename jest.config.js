@@ -15,6 +15,8 @@ const transformIgnorePatterns = [
 ];
 
 module.exports = {
+  // Loading SQLite, the dictionaries and React Native can exceed the default 5 s on a busy machine.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'logic',
