@@ -46,6 +46,20 @@ export const ADDED_WORDS = `
   .trim()
   .split(/\s+/);
 
+/** Low enough that an abbreviation is accepted as typed and is seldom the correction of another word. */
+export const ABBREVIATION_PER_MILLION = 0.3;
+
+/** Units and abbreviations, each one edit from a common word: without them `km` becomes "I'm". */
+export const ABBREVIATIONS = `
+  mm cm km ft yd mg kg lb lbs oz ml kb mb gb tb hr hrs min mins sec secs yr yrs mph kph kwh pcs qty avg
+  vs eg ie ps plz msg msgs ppl rn ty jk gg ur bc dm dms pic pics tho thru nvm ikr smh lmk ttyl tbd
+  tba eta ooo wfh appt apt rd ave blvd esp pg pp cc bcc fwd attn ext
+  ui ux os db js ts css html xml json sql sdk ide cli dev devs env src lib img jpg png gif ssd hdd gpu qr
+  ip dns ssh rmb cny usd eur hkd
+`
+  .trim()
+  .split(/\s+/);
+
 /** Valid spellings that are nearly always a contraction without its apostrophe, or a piece of one. */
 export const REMOVED_WORDS = [
   'cant',

@@ -1,5 +1,7 @@
 import { convertProbabilityToCost } from '../../../src/lexicon/format';
 import {
+  ABBREVIATIONS,
+  ABBREVIATION_PER_MILLION,
   ADDED_WORDS,
   ADDED_WORD_PER_MILLION,
   CONTRACTIONS,
@@ -155,12 +157,15 @@ export function buildVocabulary(
       MIN_PROBABILITY,
     ),
   );
-  for (const text of ['a', 'I', ...ADDED_WORDS]) {
-    addWord(
-      [text, ...(spellingsByWord.get(text.toLowerCase()) ?? [])],
-      ADDED_WORD_PER_MILLION / MILLION,
+  const addListedWords = (texts: readonly string[], perMillion: number) =>
+    texts.forEach(text =>
+      addWord(
+        [text, ...(spellingsByWord.get(text.toLowerCase()) ?? [])],
+        perMillion / MILLION,
+      ),
     );
-  }
+  addListedWords(ABBREVIATIONS, ABBREVIATION_PER_MILLION);
+  addListedWords(['a', 'I', ...ADDED_WORDS], ADDED_WORD_PER_MILLION);
   CONTRACTIONS.forEach(({ text, perMillion }) =>
     addWord([text], perMillion / MILLION),
   );
