@@ -18,7 +18,7 @@ export interface CodeTableSources {
   options: TableOptions;
 }
 
-export function createWordCandidate(text: string, code: string): Candidate {
+function createWordCandidate(text: string, code: string): Candidate {
   return {
     text,
     comment: '',
@@ -53,16 +53,22 @@ export class CodeTable {
     ];
   }
 
-  /** The entries whose code starts with `keys`, best first, each with its remaining keys as the comment. */
-  *completeCode(keys: string): Generator<Candidate, void> {
+  /** The entries whose code starts with `keys` and whose cost is below `costLimit`, best first, each with its remaining keys as the comment. */
+  *completeCode(
+    keys: string,
+    costLimit = Infinity,
+  ): Generator<Candidate, void> {
     const { lexicon, options } = this.sources;
     if (!options.offersCompletions) {
-      yield* this.findEntryTexts(keys).map(text =>
+      yield* this.findEntryTexts(keys, costLimit).map(text =>
         createWordCandidate(text, keys),
       );
       return;
     }
     for (const entryIndex of lexicon.completePrefix(keys)) {
+      if (lexicon.getCost(entryIndex) >= costLimit) {
+        return;
+      }
       const code = lexicon.getCode(entryIndex);
       yield {
         ...createWordCandidate(lexicon.getText(entryIndex), code),

@@ -1,5 +1,10 @@
 import type { Lexicon } from '../../lexicon/Lexicon';
-import type { DecodeInput, DecodeResult, InputEngine } from '../InputEngine';
+import {
+  MAX_COMPOSITION_KEY_COUNT,
+  type DecodeInput,
+  type DecodeResult,
+  type InputEngine,
+} from '../InputEngine';
 import { createSequence, readNext } from '../mixed/candidateSequences';
 import { addWubiComment } from './wubiCodes';
 
@@ -58,7 +63,10 @@ export function addPinyinLookup(
         ? pinyinEngine.acceptsKey(key, keys.slice(1))
         : wubiEngine.acceptsKey(key, keys),
     shouldCommitBefore: (key, keys) =>
-      !isLookup(keys) && wubiEngine.shouldCommitBefore(key, keys),
+      // At the key limit the whole lookup is committed, since its last keys would be read as Wubi.
+      isLookup(keys)
+        ? keys.length >= MAX_COMPOSITION_KEY_COUNT
+        : wubiEngine.shouldCommitBefore(key, keys),
     decode(input) {
       if (isLookup(input.selectedKeys ?? '')) {
         return decodeLookup(input, '');

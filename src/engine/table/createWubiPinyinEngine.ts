@@ -20,13 +20,14 @@ export function createWubiPinyinEngine(
   const table = new CodeTable(sources);
   const tableEngine = createTableEngine(sources);
 
-  /** Alternates when the keys spell Pinyin; otherwise Pinyin, which can only be abbreviated, comes last. */
+  /** Alternates when the keys spell Pinyin; otherwise Pinyin, which can only be abbreviated, follows. Rare entries come last. */
   function mergeCandidates(
     keys: string,
     pinyinCandidates: Iterator<Candidate>,
     isPinyin: boolean,
   ): Iterator<Candidate> {
-    const completions = table.completeCode(keys);
+    const completions = table.completeCode(keys, sources.options.rareEntryCost);
+    const allCompletions = table.completeCode(keys);
     const readPinyin = () => {
       const candidate = readNext(pinyinCandidates);
       return (
@@ -37,9 +38,10 @@ export function createWubiPinyinEngine(
     let isPinyinTurn = false;
     return createSequence(() => {
       isPinyinTurn = isPinyin && !isPinyinTurn;
-      return isPinyinTurn
+      const candidate = isPinyinTurn
         ? (readPinyin() ?? readNext(completions))
         : (readNext(completions) ?? readPinyin());
+      return candidate ?? readNext(allCompletions);
     });
   }
 

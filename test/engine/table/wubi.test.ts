@@ -83,6 +83,16 @@ describe('Wubi 86', () => {
     expect(textProxy.getText()).toBe(text);
   });
 
+  test('a z lookup is committed whole at the key limit', async () => {
+    const { typeKeys, textProxy, getCompositionText } =
+      await createSessionFixture(WUBI);
+    typeKeys(`z${'zhongguoren'.repeat(5)}zhongguowq`);
+    expect([textProxy.getText().length, getCompositionText()]).toEqual([
+      17,
+      'wq',
+    ]);
+  });
+
   test('z finds nothing while lookup is off', async () => {
     const { typeKeys, getCandidateTexts } = await createSessionFixture({
       ...WUBI,
@@ -176,6 +186,14 @@ describe('Wubi + Pinyin', () => {
       await createSessionFixture(WUBI_PINYIN);
     typeKeys('ggtt');
     expect(getCandidateTexts()).toEqual(['五笔', '来来往往']);
+  });
+
+  test('a rare Wubi character follows the Pinyin candidates', async () => {
+    const { typeKeys, getCandidateTexts } =
+      await createSessionFixture(WUBI_PINYIN);
+    typeKeys('dang');
+    expect(getCandidateTexts(8)).not.toContain('𥑭');
+    expect(getCandidateTexts(500)).toContain('𥑭');
   });
 
   test('a long phrase without a code of its own has no comment', async () => {
