@@ -30,7 +30,7 @@ import {
   getWubiLexicon,
 } from './table/wubiCodes';
 
-export interface EngineSources {
+interface EngineSources {
   scheme: Scheme;
   settings: ScriptSettings;
   lexicons: LexiconCatalog;

@@ -15,7 +15,7 @@ import { truncateSentence } from './truncateSentence';
 /** Enough to fill the candidate bar of a phone. */
 export const FIRST_PAGE_SIZE = 8;
 
-export interface ComposerOutput {
+interface ComposerOutput {
   /** The end of the text before the composition. */
   getContext(): string;
   /** Inserts the selections followed by `rawText`. Returns false when the target refuses the text. */

@@ -6,12 +6,12 @@ const PREDICTION_COUNT = 5;
 /** The language model conditions on two words. */
 const CONTEXT_WORD_COUNT = 2;
 
-export interface Prediction extends CandidateItem {
+interface Prediction extends CandidateItem {
   /** `text` in the dictionary's script. */
   word: string;
 }
 
-export interface PredictorDependencies {
+interface PredictorDependencies {
   learning: LearningRepository;
   predictBuiltinWords(context: string, limit: number): string[];
   convertWord(word: string): string;

@@ -1,6 +1,7 @@
 import { BufferController } from '../buffer/BufferController';
 import type { Scheduler } from '../services/Scheduler';
-import { KeyboardSession, type SessionDependencies } from './KeyboardSession';
+import { KeyboardSession } from './KeyboardSession';
+import type { SessionDependencies } from './SessionLifecycle';
 
 /** Creates a session with its Buffer, and subscribes it to the field, the Buffer and the script setting. */
 export function createSession(

@@ -10,7 +10,7 @@ export type BuiltinSchemeId =
   | 'english'
   | 'chord';
 
-export type SchemeKind = BuiltinSchemeId | 'imported';
+type SchemeKind = BuiltinSchemeId | 'imported';
 
 export const FUZZY_PAIRS = [
   'z-zh',

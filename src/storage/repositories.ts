@@ -84,7 +84,7 @@ export interface StatisticsRepository {
   listDailyStats(): DailyStat[];
 }
 
-export type AddClipResult = 'added' | 'duplicate' | 'tooLong' | 'empty';
+type AddClipResult = 'added' | 'duplicate' | 'tooLong' | 'empty';
 
 export interface ClipboardRepository {
   /** Newest first. */

@@ -54,7 +54,7 @@ export const MIN_TIMED_INTERVAL_SEC = 1;
 export const MAX_TIMED_INTERVAL_SEC = 10;
 
 export type Script = 'simplified' | 'traditional';
-export type TraditionalRegion = 'taiwan' | 'hongKong';
+type TraditionalRegion = 'taiwan' | 'hongKong';
 
 export interface Settings {
   script: Script;

@@ -11,7 +11,7 @@ import { formatChordOutput, formatSound } from './chordOutput';
 import { getChordScheme, type ChordScheme } from './chordSchemes';
 import { listSchemeChords, type Chord } from './listSchemeChords';
 
-export interface ChordPreviewHalf {
+interface ChordPreviewHalf {
   keys: readonly string[];
   /** The initial or the final; empty when the keys stand for none. */
   sound: string;

@@ -11,7 +11,7 @@ export interface ChordGesture {
 }
 
 export const CHORD_SCHEME_IDS = ['naturalCode', 'naturalCodeMirrored'] as const;
-export type ChordSchemeId = (typeof CHORD_SCHEME_IDS)[number];
+type ChordSchemeId = (typeof CHORD_SCHEME_IDS)[number];
 
 export interface ChordScheme {
   id: ChordSchemeId;

@@ -20,7 +20,7 @@ export interface EnglishWord {
   isOffensive: boolean;
 }
 
-export interface EnglishCorrection extends EnglishWord {
+interface EnglishCorrection extends EnglishWord {
   editCost: number;
 }
 

@@ -32,7 +32,7 @@ export interface EnglishSources {
   correctsTypos?: boolean;
 }
 
-export interface Suggestion {
+interface Suggestion {
   /** Exactly what is shown and what is inserted. */
   text: string;
   comment: string;

@@ -26,7 +26,7 @@ const NEIGHBOR_PENALTY_SCALE = 0.6;
 const LETTER_COUNT = 26;
 const VOWELS = 'aeiou';
 
-export interface KeyEditCosts {
+interface KeyEditCosts {
   /** The cost of each intended letter from a to z. */
   substitutions: readonly number[];
   /** The cost of the key being unintended. */

@@ -1,4 +1,4 @@
-export function isUpperCase(text: string): boolean {
+function isUpperCase(text: string): boolean {
   return text.length > 1 && text === text.toUpperCase();
 }
 

@@ -9,7 +9,7 @@ const WORD_CONTINUATION = /^['’]?[\w@\u00c0-\u024f]/;
 const SENTENCE_START = /(?:^|\n|[.!?]["'’”)]*\s|[。！？])\s*["'‘“(]*$/;
 const ABBREVIATION_END = /(?:^|\W)(?:[a-z]\.[a-z]|etc|vs|\.\.)\.\s+$/i;
 
-export interface WordContext {
+interface WordContext {
   /** The last word before the caret. Empty after a space, and inside an address, a number or a code. */
   word: string;
   /** The punctuation between `word` and the caret. */

@@ -10,7 +10,7 @@ import type { Transaction } from './SqlDatabase';
 /** SQLite's default of 2 MB a connection is too much for the keyboard's memory limit. */
 const PAGE_CACHE_KIB = 512;
 
-export interface ConnectionOptions {
+interface ConnectionOptions {
   isReadOnly: boolean;
   busyTimeoutMs: number;
   /** Reads the whole file before the first write. */
