@@ -89,6 +89,14 @@ export class KeyActions {
     }
   }
 
+  selectCandidate(index: number): void {
+    const { session } = this.runtime;
+    if (index > 0 && session.mode.getState().isComposing) {
+      this.view.offerHint('spaceCandidates');
+    }
+    session.selectCandidate(index);
+  }
+
   private tapKey({
     key,
     touchOffset,

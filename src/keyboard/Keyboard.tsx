@@ -17,6 +17,7 @@ import {
 import { KeysArea } from './keys/KeysArea';
 import { KeySurface } from './keys/KeySurface';
 import { CandidatePanel } from './panels/CandidatePanel';
+import { LearnedWordPanel } from './panels/LearnedWordPanel';
 import { SettingsPanel } from './panels/SettingsPanel';
 import { SymbolPanel } from './panels/SymbolPanel';
 import { StatisticsPanel } from './statistics/StatisticsPanel';
@@ -60,11 +61,12 @@ function useVisiblePanel(): VisiblePanel | null {
 
 function Panel({ id }: { id: VisiblePanel }) {
   const { view } = useSurface();
+  const showsLearnedWords = useViewState(state => state.showsLearnedWords);
   switch (id) {
     case 'tool':
       return <ToolPanel />;
     case 'candidates':
-      return <CandidatePanel />;
+      return showsLearnedWords ? <LearnedWordPanel /> : <CandidatePanel />;
     case 'symbols':
       return <SymbolPanel />;
     case 'settings':

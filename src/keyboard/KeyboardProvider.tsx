@@ -4,6 +4,7 @@ import {
   KeyboardRuntimeContext,
   type KeyboardRuntime,
 } from './KeyboardRuntime';
+import { PaletteProvider } from './usePalette';
 
 interface KeyboardProviderProps {
   runtime: KeyboardRuntime;
@@ -14,7 +15,7 @@ export function KeyboardProvider({ runtime, children }: KeyboardProviderProps) {
   return (
     <KeyboardRuntimeContext value={runtime}>
       <EnvironmentProvider source={runtime.services.host}>
-        {children}
+        <PaletteProvider>{children}</PaletteProvider>
       </EnvironmentProvider>
     </KeyboardRuntimeContext>
   );

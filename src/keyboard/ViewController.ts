@@ -20,6 +20,8 @@ export interface ViewState {
   isEditingComposition: boolean;
   /** The candidate that the user is asked whether to forget; -1 for none. */
   forgetIndex: number;
+  /** True while the candidate panel lists only the words that can be forgotten. */
+  showsLearnedWords: boolean;
 }
 
 function createInitialState({ kind }: FieldTraits): ViewState {
@@ -30,6 +32,7 @@ function createInitialState({ kind }: FieldTraits): ViewState {
     isTyping: false,
     isEditingComposition: false,
     forgetIndex: -1,
+    showsLearnedWords: false,
   };
 }
 
@@ -53,7 +56,7 @@ export class ViewController {
 
   /** A question about one candidate, and the views of a composition, do not outlive their subject. */
   handleCompositionChange(): void {
-    this.state.setState({ forgetIndex: -1 });
+    this.state.setState({ forgetIndex: -1, showsLearnedWords: false });
     if (
       this.runtime.session.composition.getState().candidateKind !== 'conversion'
     ) {
@@ -80,7 +83,7 @@ export class ViewController {
 
   closePanel(): void {
     this.endSearch();
-    this.state.setState({ panel: null });
+    this.state.setState({ panel: null, showsLearnedWords: false });
   }
 
   editComposition(caretIndex: number): void {
@@ -89,6 +92,7 @@ export class ViewController {
       isEditingComposition: true,
       panel: null,
       hint: null,
+      showsLearnedWords: false,
     });
     this.markHintSeen('compositionCaret');
   }
@@ -103,6 +107,12 @@ export class ViewController {
 
   setForgetIndex(forgetIndex: number): void {
     this.state.setState({ forgetIndex });
+  }
+
+  toggleLearnedWords(): void {
+    this.state.setState({
+      showsLearnedWords: !this.state.getState().showsLearnedWords,
+    });
   }
 
   notifyTyping(): void {

@@ -9,13 +9,10 @@ import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useMode, useSurface, useViewState } from '../Surface';
 import { useMetrics } from '../useMetrics';
 import { usePalette } from '../usePalette';
-import { BufferToggle } from './BufferToggle';
-import { CandidateBar } from './CandidateBar';
 import { ChordPreview } from './ChordPreview';
+import { ExpandedHeader } from './ExpandedHeader';
 import { ForgetPrompt } from './ForgetPrompt';
-import { LargeComposition } from './LargeComposition';
-import { PetButton } from './PetButton';
-import { ShortcutBar } from './ShortcutBar';
+import { TypingBar } from './TypingBar';
 
 function SecureFieldLabel() {
   const { host } = useKeyboardRuntime().services;
@@ -46,58 +43,10 @@ function SecureFieldLabel() {
   );
 }
 
-function ExpandedHeader() {
-  const { view } = useSurface();
-  const strings = useStrings(barStrings);
-  return (
-    <>
-      <LargeComposition testID="composition" />
-      <KeyboardButton
-        testID="candidates-collapse"
-        label={strings.hideCandidates}
-        icon="chevron-up"
-        isIconOnly
-        onPress={() => view.closePanel()}
-      />
-    </>
-  );
-}
-
-/** Both halves stay mounted, so that switching between them renders little. */
-function TypingBar({
-  textSize,
-  showsSuggestions,
-}: {
-  textSize: number;
-  showsSuggestions: boolean;
-}) {
-  const { composition } = useKeyboardRuntime().session;
-  const isComposing = useMode(mode => mode.isComposing);
-  const hasCandidates = useStore(
-    composition,
-    state => state.candidates.length > 0,
-  );
-  const isIdle = !isComposing && !(hasCandidates && showsSuggestions);
-  return (
-    <>
-      <View style={[styles.idle, !isIdle && styles.hidden]}>
-        <PetButton />
-        <ShortcutBar />
-      </View>
-      <View style={[styles.candidates, isIdle && styles.hidden]}>
-        <CandidateBar textSize={textSize} />
-      </View>
-      <View style={isComposing && styles.hidden}>
-        <BufferToggle />
-      </View>
-    </>
-  );
-}
-
 /** The row above the keys. Its height never changes, so the keys never move. */
 export function Bar({ showsSuggestions }: { showsSuggestions: boolean }) {
   const { tracker } = useSurface();
-  const { barHeight, candidateSize } = useMetrics();
+  const { barHeight } = useMetrics();
   const isSecure = useMode(mode => mode.field.isSecure);
   const isExpanded = useViewState(state => state.panel === 'candidates');
   const forgetIndex = useViewState(state => state.forgetIndex);
@@ -113,7 +62,7 @@ export function Bar({ showsSuggestions }: { showsSuggestions: boolean }) {
     return isExpanded ? (
       <ExpandedHeader />
     ) : (
-      <TypingBar textSize={candidateSize} showsSuggestions={showsSuggestions} />
+      <TypingBar showsSuggestions={showsSuggestions} />
     );
   }
 
@@ -127,9 +76,6 @@ export function Bar({ showsSuggestions }: { showsSuggestions: boolean }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
-  idle: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
-  candidates: { flex: 1, alignSelf: 'stretch', flexDirection: 'row' },
-  hidden: { display: 'none' },
   secureLabel: {
     flex: 1,
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { keyStrings } from '../../localization/keyStrings';
@@ -6,7 +7,7 @@ import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { useSurface } from '../Surface';
 import { runShortcut } from './shortcuts';
 
-export function BufferToggle() {
+export const BufferToggle = memo(function BufferToggleView() {
   const runtime = useKeyboardRuntime();
   const { view } = useSurface();
   const strings = useStrings(keyStrings);
@@ -21,4 +22,4 @@ export function BufferToggle() {
       onPress={() => runShortcut('buffer', runtime, view)}
     />
   );
-}
+});

@@ -4,46 +4,52 @@ import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
 import { barStrings } from '../../localization/barStrings';
 import { EdgeFade } from '../components/EdgeFade';
-import { KeyboardButton } from '../components/KeyboardButton';
 import { KeyboardText } from '../components/KeyboardText';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
-import { useMode, useSurface } from '../Surface';
+import { useMode } from '../Surface';
 import { usePalette } from '../usePalette';
-import { CandidateStrip } from './CandidateStrip';
+import { CandidateStrip, SUGGESTION_OFFSET } from './CandidateStrip';
 import { CompositionLine } from './CompositionLine';
 
 /** English words are long, and three of them should fit. */
 const ENGLISH_SIZE_REDUCTION = 3;
 
-/** The composition over its candidates, or suggestions with a way to dismiss them. */
+interface CandidateBarProps {
+  textSize: number;
+  /** The width of the buttons beside the candidates. */
+  rightInset: number;
+}
+
+/** The composition over its candidates, or suggestions. */
 export const CandidateBar = memo(function CandidateBarView({
   textSize,
-}: {
-  textSize: number;
-}) {
+  rightInset,
+}: CandidateBarProps) {
   const { session } = useKeyboardRuntime();
-  const { view } = useSurface();
   const palette = usePalette();
   const strings = useStrings(barStrings);
   const isComposing = useMode(mode => mode.isComposing);
   const isEnglish = useMode(mode => mode.scheme.kind === 'english');
-  const hasCandidates = useStore(
+  const hasNoMatch = useStore(
     session.composition,
-    state => state.candidates.length > 0,
+    state =>
+      state.candidateKind === 'conversion' && state.candidates.length === 0,
   );
-
-  function expandCandidates() {
-    view.offerHint('forgetWord');
-    view.openPanel('candidates');
-  }
-
   return (
     <>
-      <CandidateStrip
-        textSize={isEnglish ? textSize - ENGLISH_SIZE_REDUCTION : textSize}
-      />
-      <EdgeFade color={palette.background} />
-      {isComposing && !hasCandidates && (
+      <View
+        style={[
+          styles.row,
+          isComposing ? styles.underComposition : styles.centered,
+          { right: rightInset },
+        ]}
+      >
+        <CandidateStrip
+          textSize={isEnglish ? textSize - ENGLISH_SIZE_REDUCTION : textSize}
+        />
+        <EdgeFade color={palette.background} />
+      </View>
+      {hasNoMatch && (
         <KeyboardText
           size={14}
           color={palette.secondaryText}
@@ -53,38 +59,14 @@ export const CandidateBar = memo(function CandidateBarView({
           {strings.noCandidates}
         </KeyboardText>
       )}
-      {isComposing && <CompositionLine />}
-      {hasCandidates && (
-        <View style={[styles.trailing, isComposing && styles.belowComposition]}>
-          <View
-            style={[styles.divider, { backgroundColor: palette.secondaryText }]}
-          />
-          {isComposing ? (
-            <KeyboardButton
-              testID="candidates-expand"
-              label={strings.showCandidates}
-              icon="chevron-down"
-              isIconOnly
-              onPress={expandCandidates}
-            />
-          ) : (
-            <KeyboardButton
-              testID="suggestions-dismiss"
-              label={strings.dismissSuggestions}
-              icon="close"
-              isIconOnly
-              onPress={() => session.dismissSuggestions()}
-            />
-          )}
-        </View>
-      )}
+      <CompositionLine />
     </>
   );
 });
 
 const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, flexDirection: 'row' },
+  underComposition: { top: 0, bottom: -SUGGESTION_OFFSET },
+  centered: { top: -SUGGESTION_OFFSET, bottom: 0 },
   emptyText: { position: 'absolute', left: 14, right: 14, bottom: 8 },
-  trailing: { flexDirection: 'row', alignItems: 'center' },
-  belowComposition: { top: 7 },
-  divider: { width: 1, height: 20, opacity: 0.3 },
 });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from '../../hooks/useStore';
 import { useStrings } from '../../hooks/useStrings';
@@ -11,6 +11,7 @@ import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { estimateTextWidth } from '../layout/textMetrics';
 import { useSurface } from '../Surface';
 import { usePalette } from '../usePalette';
+import type { SlotViews } from './useSecondFingerSelection';
 
 const MIN_TEXT_SIZE = 14;
 const COMMENT_SIZE = 11;
@@ -27,6 +28,8 @@ interface CandidateLabelProps {
 interface CandidateButtonProps extends CandidateLabelProps {
   highlightColor: string;
   style: StyleProp<ViewStyle>;
+  /** Receives the button's view. */
+  slotViews?: SlotViews;
 }
 
 export function estimateCandidateWidth(
@@ -83,44 +86,53 @@ function CandidateLabel({
   );
 }
 
-/** Its accessibility label is its text. */
+/** Its accessibility label is its text. Without a candidate it stays mounted, and has no width. */
 export const CandidateButton = memo(function CandidateButtonView({
   highlightColor,
   style,
+  slotViews,
   ...labelProps
 }: CandidateButtonProps) {
   const { index } = labelProps;
   const { session } = useKeyboardRuntime();
-  const { view } = useSurface();
+  const { view, actions } = useSurface();
   const palette = usePalette();
   const strings = useStrings(barStrings);
   const isHighlighted = useStore(
     session.composition,
     state => state.highlightedIndex === index,
   );
+  const isEmpty = useStore(
+    session.composition,
+    state => index >= state.candidates.length,
+  );
   const isLearned = useStore(
     session.composition,
-    state => state.candidates[index]?.isLearned,
+    state => state.candidates[index]?.isLearned ?? false,
   );
-
-  function selectCandidate() {
-    if (index > 0 && session.mode.getState().isComposing) {
-      view.offerHint('spaceCandidates');
-    }
-    session.selectCandidate(index);
-  }
+  const setSlotView = useCallback(
+    (slotView: SlotViews[number]) => {
+      if (slotViews) {
+        slotViews[index] = slotView;
+      }
+    },
+    [slotViews, index],
+  );
 
   return (
     <RolloverPressable
-      testID={`candidate-${index}`}
+      ref={setSlotView}
+      testID={isEmpty ? undefined : `candidate-${index}`}
+      accessible={!isEmpty}
+      aria-hidden={isEmpty}
       aria-selected={isHighlighted}
-      onPress={selectCandidate}
+      onPress={() => actions.selectCandidate(index)}
       longPress={
         isLearned
           ? { label: strings.forget, run: () => view.setForgetIndex(index) }
           : undefined
       }
-      style={style}
+      style={[style, isEmpty && styles.empty]}
     >
       <View
         style={[
@@ -138,6 +150,7 @@ export const CandidateButton = memo(function CandidateButtonView({
 });
 
 const styles = StyleSheet.create({
+  empty: { width: 0, overflow: 'hidden' },
   face: {
     flexGrow: 1,
     minWidth: MIN_TARGET_SIZE,

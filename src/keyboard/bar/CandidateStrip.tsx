@@ -2,20 +2,26 @@ import { memo, useEffect, useRef, type ComponentRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
+  View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
 import { useStore } from '../../hooks/useStore';
+import { FIRST_PAGE_SIZE } from '../../session/Composer';
 import type { CandidateItem } from '../../session/sessionState';
 import { MIN_TARGET_SIZE } from '../../styles/keyboardMetrics';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { usePalette } from '../usePalette';
 import { CandidateButton, estimateCandidateWidth } from './CandidateButton';
+import { useSecondFingerSelection } from './useSecondFingerSelection';
 
 const PAGE_SIZE = 20;
 /** Further candidates are in the panel, whose list is virtualised. */
 const MAX_CANDIDATE_COUNT = 100;
 const ROW_PADDING = 4;
+const COMPOSITION_LINE_HEIGHT = 17;
+/** Suggestions have no composition above them, so the strip moves up by this much to centre them. */
+export const SUGGESTION_OFFSET = 8;
 
 function estimateRowWidth(
   candidates: readonly CandidateItem[],
@@ -39,13 +45,11 @@ export const CandidateStrip = memo(function CandidateStripView({
     useStore(services.host, state => state.width) -
     MIN_TARGET_SIZE -
     ROW_PADDING;
-  const candidateCount = useStore(composition, state =>
-    Math.min(state.candidates.length, MAX_CANDIDATE_COUNT),
+  // The slots of the first page stay mounted when they are empty, so that a key creates no view.
+  const slotCount = useStore(composition, ({ candidates }) =>
+    Math.max(FIRST_PAGE_SIZE, Math.min(candidates.length, MAX_CANDIDATE_COUNT)),
   );
-  const isConversion = useStore(
-    composition,
-    state => state.candidateKind === 'conversion',
-  );
+  const { viewportRef, slotViews } = useSecondFingerSelection();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollX = useRef(0);
   // A row that is not full cannot scroll, so scrolling would never load the rest.
@@ -100,40 +104,44 @@ export const CandidateStrip = memo(function CandidateStripView({
       contentOffset.x + 2 * width > contentSize.width
     ) {
       session.loadCandidates(
-        Math.min(candidateCount + PAGE_SIZE, MAX_CANDIDATE_COUNT),
+        Math.min(slotCount + PAGE_SIZE, MAX_CANDIDATE_COUNT),
       );
     }
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      testID="candidates"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      scrollEventThrottle={32}
-      onScroll={handleScroll}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
-      {Array.from({ length: candidateCount }, (_, index) => (
-        <CandidateButton
-          key={index}
-          index={index}
-          size={textSize}
-          fittingWidth={width - ROW_PADDING}
-          highlightColor={palette.key}
-          style={isConversion ? styles.underComposition : styles.centered}
-        />
-      ))}
-    </ScrollView>
+    <View ref={viewportRef} collapsable={false} style={styles.strip}>
+      <ScrollView
+        ref={scrollRef}
+        testID="candidates"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+        contentContainerStyle={styles.content}
+      >
+        {Array.from({ length: slotCount }, (_, index) => (
+          <CandidateButton
+            key={index}
+            index={index}
+            size={textSize}
+            fittingWidth={width - ROW_PADDING}
+            highlightColor={palette.key}
+            slotViews={slotViews}
+            style={styles.slot}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   strip: { flex: 1 },
   content: { paddingLeft: ROW_PADDING, paddingRight: 12 },
-  underComposition: { paddingTop: 17, paddingBottom: 1 },
-  centered: { paddingVertical: 8 },
+  slot: {
+    paddingTop: COMPOSITION_LINE_HEIGHT,
+    paddingBottom: COMPOSITION_LINE_HEIGHT - SUGGESTION_OFFSET,
+  },
 });

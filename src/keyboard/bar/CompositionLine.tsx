@@ -12,7 +12,7 @@ import type { CompositionState } from '../../session/sessionState';
 import { KeyboardText } from '../components/KeyboardText';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import { estimateTextWidth } from '../layout/textMetrics';
-import { useSurface } from '../Surface';
+import { useMode, useSurface } from '../Surface';
 import { usePalette } from '../usePalette';
 
 /** The key boundary nearest to `widthRatio` of the line. */
@@ -58,7 +58,7 @@ function CompositionText() {
 }
 
 /** The keys typed so far, above the candidates. A tap puts the caret there and opens the enlarged editor. */
-export const CompositionLine = memo(function CompositionLineView() {
+const CompositionButton = memo(function CompositionButtonView() {
   const { composition } = useKeyboardRuntime().session;
   const { view } = useSurface();
   const strings = useStrings(barStrings);
@@ -73,22 +73,29 @@ export const CompositionLine = memo(function CompositionLineView() {
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.clip}>
-        <Pressable
-          android_disableSound
-          ref={lineRef}
-          testID="composition"
-          role="button"
-          accessibilityHint={strings.editComposition}
-          onPress={handlePress}
-        >
-          <CompositionText />
-        </Pressable>
-      </View>
+    <View style={styles.clip}>
+      <Pressable
+        android_disableSound
+        ref={lineRef}
+        testID="composition"
+        role="button"
+        accessibilityHint={strings.editComposition}
+        onPress={handlePress}
+      >
+        <CompositionText />
+      </Pressable>
     </View>
   );
 });
+
+export function CompositionLine() {
+  const isComposing = useMode(mode => mode.isComposing);
+  return (
+    <View aria-hidden={!isComposing} collapsable={false} style={styles.row}>
+      <CompositionButton />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,11 +1,15 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 const WIDTH = 20;
 
 /** Fades out the row that scrolls before it, so that a cut item reads as more to come. */
-export function EdgeFade({ color }: { color: string }) {
+export const EdgeFade = memo(function EdgeFadeView({
+  color,
+}: {
+  color: string;
+}) {
   const gradientId = useId();
   return (
     <View style={styles.fade}>
@@ -20,7 +24,7 @@ export function EdgeFade({ color }: { color: string }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   gradient: { position: 'absolute' },

@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type Ref,
+} from 'react';
 import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import type { CancelTimer } from '../../services/Scheduler';
 import { PRESSED_OPACITY } from '../../styles/keyboardMetrics';
@@ -16,6 +22,7 @@ const MAX_PRESS_DISTANCE = 24;
 const PRESSED_STYLE = { opacity: PRESSED_OPACITY };
 
 interface RolloverPressableProps extends ViewProps {
+  ref?: Ref<ComponentRef<typeof View>>;
   onPress(): void;
   longPress?: LabelledAction;
 }

@@ -11,13 +11,12 @@ import type { KeyboardPalette } from '../../styles/KeyboardPalette';
 import { getAccessibilityProps } from '../components/getAccessibilityProps';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
 import type { PositionedKey } from '../layout/keyGeometry';
-import { useMode, useSurface } from '../Surface';
-
+import { useSurface } from '../Surface';
 import type { KeyEvent } from '../touch/KeyEvent';
 import {
   getKeyAppearance,
-  getKeyState,
   type KeyAppearance,
+  type KeyState,
 } from './keyAppearance';
 import { KeyFace } from './KeyFace';
 import { listKeyGestures } from './listKeyGestures';
@@ -27,6 +26,7 @@ export type ChordRole = 'held' | 'unreachable' | 'none';
 
 interface KeyCapProps {
   positionedKey: PositionedKey;
+  state: KeyState;
   hint: string;
   chordRole: ChordRole;
   metrics: KeyboardMetrics;
@@ -46,6 +46,7 @@ function getFillColor(
 
 export const KeyCap = memo(function KeyCapView({
   positionedKey: key,
+  state,
   hint,
   chordRole,
   metrics,
@@ -54,7 +55,6 @@ export const KeyCap = memo(function KeyCapView({
   const { platform } = useKeyboardRuntime().services;
   const { tracker, actions } = useSurface();
   const strings = useStrings(keyStrings);
-  const state = useMode(mode => getKeyState(key, mode));
   const isPressed = useStore(tracker.state, touches =>
     touches.pressedKeyIds.includes(key.id),
   );

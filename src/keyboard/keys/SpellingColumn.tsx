@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useStore } from '../../hooks/useStore';
+import { MIN_TARGET_SIZE } from '../../styles/keyboardMetrics';
 import { KeyboardText } from '../components/KeyboardText';
 import { RolloverPressable } from '../components/RolloverPressable';
 import { useKeyboardRuntime } from '../KeyboardRuntime';
@@ -91,6 +92,9 @@ export function SpellingColumn({ style }: { style: StyleProp<ViewStyle> }) {
 
 const styles = StyleSheet.create({
   column: { borderBottomWidth: 1, overflow: 'hidden' },
-  // Four fit beside three rows of keys.
-  item: { height: 38, alignItems: 'center', justifyContent: 'center' },
+  item: {
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

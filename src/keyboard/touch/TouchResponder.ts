@@ -1,10 +1,12 @@
 import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { Unsubscribe } from '../../services/Store';
 import type { Point } from '../layout/keyGeometry';
 import type { TouchTracker } from './TouchTracker';
 
 interface Finger {
   id: number;
   position: Point;
+  pagePoint: Point;
 }
 
 /**
@@ -15,6 +17,8 @@ export class TouchResponder {
   /** The page position of the keys' top left corner. */
   private origin: Point | null = null;
   private endedFingers: Finger[] = [];
+  private barTouchListener: ((pagePoint: Point) => void) | null = null;
+  private lastBarTouchTime: number | null = null;
 
   readonly handlers: ViewProps = {
     onStartShouldSetResponder: () => true,
@@ -34,7 +38,7 @@ export class TouchResponder {
     },
     onResponderStart: event => {
       this.applyEnds();
-      this.listFingers(event).forEach(finger => this.beginTouch(finger));
+      this.listFingers(event).forEach(finger => this.beginTouch(finger, event));
     },
     onResponderMove: event => this.moveTouches(event),
     // A cancelled touch also sends this event, directly before `onResponderTerminate`, so an end waits for a microtask.
@@ -61,18 +65,32 @@ export class TouchResponder {
     this.origin = origin;
   }
 
+  /** `listener` gets each finger that lands above the keys while another finger is down. */
+  subscribeToBarTouches(listener: (pagePoint: Point) => void): Unsubscribe {
+    this.barTouchListener = listener;
+    return () => {
+      this.barTouchListener = null;
+    };
+  }
+
   /** For a finger that lands on a key while another view is the responder, which may be gone before it lifts. */
   tapAtTouchDown(event: GestureResponderEvent): void {
     this.listFingers(event).forEach(finger => {
-      this.beginTouch(finger);
+      this.beginTouch(finger, event);
       this.tracker.endTouch(finger.id, finger.position);
     });
   }
 
-  private beginTouch({ id, position }: Finger): void {
-    // A further finger on the bar is reported here too.
+  private beginTouch(
+    { id, position, pagePoint }: Finger,
+    { nativeEvent: { timestamp } }: GestureResponderEvent,
+  ): void {
     if (position.y >= 0) {
       this.tracker.beginTouch(id, position);
+    } else if (timestamp !== this.lastBarTouchTime) {
+      // iOS repeats an event for each view that its fingers landed on.
+      this.lastBarTouchTime = timestamp;
+      this.barTouchListener?.(pagePoint);
     }
   }
 
@@ -109,6 +127,7 @@ export class TouchResponder {
       ({ identifier, pageX, pageY }) => ({
         id: Number(identifier),
         position: { x: pageX - origin.x, y: pageY - origin.y },
+        pagePoint: { x: pageX, y: pageY },
       }),
     );
   }

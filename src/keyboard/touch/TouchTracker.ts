@@ -69,11 +69,7 @@ export class TouchTracker {
   }
 
   beginTouch(id: number, position: Point): void {
-    const isKnown =
-      this.heldKeys.has(id) ||
-      this.chord.hasTouch(id) ||
-      this.findTouchIndex(id) >= 0;
-    if (isKnown || this.layout.keys.length === 0) {
+    if (this.hasTouch(id) || this.layout.keys.length === 0) {
       return;
     }
     const key = findNearestKey(this.layout.keys, position);
@@ -96,7 +92,11 @@ export class TouchTracker {
     this.publishState();
   }
 
+  /** A lift is reported twice; the repeat must not cut the release display short. */
   endTouch(id: number, position: Point): void {
+    if (!this.hasTouch(id)) {
+      return;
+    }
     this.applyMove(id, position);
     this.chord.liftThumb(id);
     if (this.heldKeys.get(id)?.type === 'delete') {
@@ -135,6 +135,14 @@ export class TouchTracker {
     this.shiftTouchId = null;
     this.pendingTouches.splice(0).forEach(touch => touch.cancel());
     this.publishState();
+  }
+
+  private hasTouch(id: number): boolean {
+    return (
+      this.heldKeys.has(id) ||
+      this.chord.hasTouch(id) ||
+      this.findTouchIndex(id) >= 0
+    );
   }
 
   private isChordKey(key: PositionedKey): boolean {
