@@ -11,7 +11,7 @@ type AiAccess =
   | { error: 'noConsent'; host: string }
   | { error: null; provider: AiProvider; address: ProviderAddress };
 
-/** The one gate before the network: `requestCompletion` sends nothing unless `error` is null. */
+/** The only check before the network: `requestCompletion` sends nothing unless `error` is null. */
 export function checkAiAccess(
   provider: AiProvider | null,
   hasFullAccess: boolean,

@@ -18,7 +18,7 @@ const BYTE_ORDER_MARK = /^\ufeff/;
 const OPENING_BRACE = 0x7b;
 const MAX_ASCII_BYTE = 0x7f;
 
-/** Leaves out any learned row that `decodeBackup` would refuse, so that one odd row cannot spoil the file. */
+/** Leaves out any learned row that `decodeBackup` would refuse, so that one invalid row cannot make the file unreadable. */
 export function encodeBackup(data: UserData, createdAt: number): Uint8Array {
   const backup: Backup = {
     format: BACKUP_FORMAT,

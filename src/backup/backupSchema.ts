@@ -30,7 +30,7 @@ export const BACKUP_VERSION = 1;
 
 const MAX_ID_LENGTH = 100;
 const MAX_GRID_INDEX = 20;
-/** Far above what the app's forms are used for; it bounds the time that a bad file takes. */
+/** Far above what the app's forms are used for; it bounds the time that an invalid file takes. */
 const MAX_ENTRY_COUNT = 20_000;
 const MAX_DAILY_COUNT_ROWS = 500_000;
 

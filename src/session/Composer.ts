@@ -64,7 +64,7 @@ export class Composer {
     }
     if (
       this.sequence.getKeyCount() >= MAX_COMPOSITION_KEY_COUNT &&
-      !this.commitSettledWords()
+      !this.commitLeadingWords()
     ) {
       return;
     }
@@ -195,8 +195,8 @@ export class Composer {
     return { keys: keys.slice(0, keyCount), candidate, isExplicit };
   }
 
-  /** Makes room at the key limit: commits the start of the first candidate and goes on with the rest. */
-  private commitSettledWords(): boolean {
+  /** At the key limit: commits the start of the first candidate and keeps the remaining keys. */
+  private commitLeadingWords(): boolean {
     const sentence = this.decoding?.candidates.items[0];
     if (!this.decoding || sentence === undefined) {
       return this.commitRawText();

@@ -2,7 +2,7 @@ import type { Candidate } from '../engine/InputEngine';
 import { splitGraphemes } from '../text/graphemes';
 
 /** The last word may be unfinished, and the one before it may be the start of a longer word. */
-const UNSETTLED_WORD_COUNT = 2;
+const PENDING_WORD_COUNT = 2;
 
 /**
  * Returns `sentence` without its last words, whose keys stay in the composition, or `sentence` itself when it
@@ -12,7 +12,7 @@ export function truncateSentence(
   sentence: Candidate,
   keyLabels: readonly string[],
 ): Candidate {
-  const words = sentence.words.slice(0, -UNSETTLED_WORD_COUNT);
+  const words = sentence.words.slice(0, -PENDING_WORD_COUNT);
   const syllableCount = words.reduce(
     (sum, word) => sum + word.code.split(' ').length,
     0,

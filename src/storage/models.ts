@@ -34,7 +34,7 @@ export interface ImportDetails {
   importedAt: number;
   /** `phonetic` runs on the sentence decoder, `table` on the code-table engine. */
   engineKind: 'phonetic' | 'table';
-  /** Names the dictionary's directory. Schemes of one archive may share it. Null when the built-in lexicon stands in. */
+  /** Names the dictionary's directory. Schemes of one archive may share it. Null when the built-in lexicon is used instead. */
   dictionaryId: string | null;
   entryCount: number;
   /** Keys outside a-z that the scheme's alphabet needs on the layout. */
@@ -85,7 +85,7 @@ export interface UserPhrase {
 }
 
 export interface LearnedWord {
-  /** The family of codes: `pinyin` (every Pinyin scheme), `wubi86`, `english`, or an imported dictionary's id. */
+  /** The family of codes: `pinyin` (every Pinyin scheme), `wubi86`, `english`, `selections` (keys as typed), or an imported dictionary's id. */
   codeSpace: string;
   /** Syllables separated by spaces, or a table code. */
   code: string;

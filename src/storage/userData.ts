@@ -107,7 +107,7 @@ function restoreEntries(transaction: Transaction, data: UserData): void {
   data.presets.forEach(preset => ai.savePreset(preset));
 }
 
-/** A backup's counts overlap the device's, so the larger of the two stands and a repeated restore adds nothing. */
+/** A backup's counts overlap the device's, so the larger of the two is kept and a repeated restore adds nothing. */
 function replaceSumsWithMaxima<
   Table extends Record<'sumColumns' | 'maxColumns', readonly string[]>,
 >(table: Table): Table {

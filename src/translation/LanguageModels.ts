@@ -19,7 +19,7 @@ const MODEL_STATES: Record<PairState, TranslationModelState> = {
 
 interface LanguageModelsState {
   isDeviceUnsupported: boolean;
-  /** By language. The saved states stand in until the first check ends; a fresh install has none. */
+  /** By language. The saved states are used until the first check ends; a fresh install has none. */
   modelStates: Readonly<Partial<Record<string, TranslationModelState>>>;
 }
 

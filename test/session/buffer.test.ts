@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createSessionFixture } from '../support/createSessionFixture';
 
 async function createFixture(
@@ -93,3 +94,35 @@ test('entering a secure field closes the tool and discards the draft', async () 
 
   expect([tools.state.getState().panel, getBlockTexts()]).toEqual([null, []]);
 });
+
+test.each([
+  ['english', ['teh', 'i', 'dont', 'a', ' ', ' ', ',', '.', '?', '"', '3']],
+  ['pinyin', ['ni', 'hao', 'shi', ' ', ',', '.', '"', '3', ':', '@', 'www']],
+])(
+  'the same %s keys give the same text in the Buffer and in the field',
+  async (schemeId, tokens) => {
+    const { typeKeys, session, buffer, textProxy, getBlockTexts } =
+      await createFixture({ schemeId, field: { allowsLearning: false } });
+    const sequence = fc.array(fc.constantFrom(...tokens, '{Backspace}'), {
+      maxLength: 20,
+      size: 'max',
+    });
+
+    fc.assert(
+      fc.property(sequence, keys => {
+        const [bufferText, fieldText] = [true, false].map(usesBuffer => {
+          buffer.reset();
+          textProxy.focusField({ allowsLearning: false });
+          if (usesBuffer) {
+            session.openBuffer();
+          }
+          typeKeys(keys.join(''));
+          return getBlockTexts().join('') + textProxy.getText();
+        });
+        expect(bufferText).toBe(fieldText);
+      }),
+      { seed: 5, numRuns: 300 },
+    );
+  },
+  60_000,
+);

@@ -107,7 +107,7 @@ export class BufferTools {
   async runJob(job: ToolJob): Promise<void> {
     const sources = this.buffer.editor.getSelectedBlocks();
     const text = joinBlocks(sources);
-    if (text.trim() === '' || !this.passGate(job)) {
+    if (text.trim() === '' || !this.authorizeJob(job)) {
       return;
     }
     const signal = this.showPanel({ kind: 'progress', job });
@@ -185,7 +185,7 @@ export class BufferTools {
   }
 
   /** Returns false after showing why `job` cannot start yet. */
-  private passGate(job: ToolJob): boolean {
+  private authorizeJob(job: ToolJob): boolean {
     if (job.kind === 'translate') {
       return true;
     }

@@ -13,7 +13,7 @@ import { listSchemeChords, type Chord } from './listSchemeChords';
 
 interface ChordPreviewHalf {
   keys: readonly string[];
-  /** The initial or the final; empty when the keys stand for none. */
+  /** The initial or the final; empty when the keys map to none. */
   sound: string;
 }
 
@@ -28,7 +28,7 @@ export class ChordTable {
   private readonly userChordIds = new Set<string>();
   private readonly sounds = new Map<string, readonly string[]>();
   /** For one thumb's keys, the keys of the other thumb that complete a chord. Both are chord ids, possibly empty. */
-  private readonly partners = new Map<string, Set<string>>();
+  private readonly complementIdsByGesture = new Map<string, Set<string>>();
 
   constructor(scheme: ChordScheme, mappings: readonly Chord[]) {
     for (const { keys, sounds } of [...scheme.initials, ...scheme.finals]) {
@@ -39,8 +39,8 @@ export class ChordTable {
       const [left, right] = KEYBOARD_HALVES.map(half =>
         getChordId(getKeysInHalf(keys, half)),
       );
-      this.addPartner(left, right);
-      this.addPartner(right, left);
+      this.addComplement(left, right);
+      this.addComplement(right, left);
     }
     mappings.forEach(({ keys }) => this.userChordIds.add(getChordId(keys)));
   }
@@ -76,7 +76,9 @@ export class ChordTable {
         heldKeys.filter(key => getKeyHalf(key) !== half),
       );
       const gestureIds =
-        otherId === '' ? this.partners.keys() : this.partners.get(otherId);
+        otherId === ''
+          ? this.complementIdsByGesture.keys()
+          : this.complementIdsByGesture.get(otherId);
       for (const id of gestureIds ?? []) {
         if (
           stroke
@@ -103,9 +105,10 @@ export class ChordTable {
     return longestMatch ?? sounds[0] ?? '';
   }
 
-  private addPartner(gestureId: string, partnerId: string): void {
-    const partnerIds = this.partners.get(gestureId) ?? new Set();
-    this.partners.set(gestureId, partnerIds.add(partnerId));
+  private addComplement(gestureId: string, complementId: string): void {
+    const complementIds =
+      this.complementIdsByGesture.get(gestureId) ?? new Set();
+    this.complementIdsByGesture.set(gestureId, complementIds.add(complementId));
   }
 }
 

@@ -1,9 +1,9 @@
 import { getMirroredKey } from './chordKeys';
 
-/** Stands for the missing initial of syllables such as `an`. */
+/** Denotes the missing initial of syllables such as `an`. */
 export const ZERO_INITIAL = '∅';
 
-/** A tap (one key) or a slide (two adjacent keys, in either direction), and the sounds that it stands for. */
+/** A tap (one key) or a slide (two adjacent keys, in either direction), and the sounds that it maps to. */
 export interface ChordGesture {
   keys: string;
   /** Finals that share a gesture share a Ziranma key too. `v` is ü. */

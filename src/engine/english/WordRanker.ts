@@ -19,7 +19,7 @@ const UNKNOWN_COST_PER_LETTER = 18;
 const MAX_UNKNOWN_COST = 250;
 /** An unknown word with a capital inside a sentence, or one that spells Pinyin, is probably a name. */
 const NAME_DISCOUNT = 50;
-/** A valid word gives way only to a much more common form of the same letters: "cant" to "can't". */
+/** A valid word is replaced only by a much more common form of the same letters: "cant" to "can't". */
 const FORM_CORRECTION_MARGIN = 45;
 const ALTERNATIVE_COST_MARGIN = 20;
 
@@ -40,7 +40,7 @@ export interface RankedWord {
   isLearned: boolean;
 }
 
-/** Decides what a typed word stands for. Its results are in the dictionary's own capitals. */
+/** Ranks the corrections and completions of a typed word. Its results are in the dictionary's own capitals. */
 export class WordRanker {
   constructor(
     private readonly dictionary: EnglishDictionary,

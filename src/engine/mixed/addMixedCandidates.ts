@@ -12,7 +12,7 @@ import { transformDecoding } from './overrideEngine';
 import type { UserPhraseIndex } from './UserPhraseIndex';
 
 /** Unless the keys are clearly English, words and emoji follow this many conversions of the whole input. */
-const PROTECTED_CANDIDATE_COUNT = 5;
+const LEADING_CONVERSION_COUNT = 5;
 const EMOJI_SOURCE_COUNT = 2;
 const MIN_KEYS_PER_SYLLABLE = 2;
 const MIN_ENGLISH_LENGTH = 2;
@@ -68,11 +68,11 @@ function findEnglishWord(
     isNotPinyin && keys.length >= MIN_LEADING_ENGLISH_LENGTH;
   const word = english.findWords(keys).find(each => !each.isOffensive);
   if (word !== undefined) {
-    const isProminent = isNotPinyin && word.isCommon && VOWEL.test(keys);
-    const prominentIndex = isEnglishLikely ? 0 : 1;
+    const isCommonEnglish = isNotPinyin && word.isCommon && VOWEL.test(keys);
+    const commonWordIndex = isEnglishLikely ? 0 : 1;
     return {
       text: word.text,
-      index: isProminent ? prominentIndex : PROTECTED_CANDIDATE_COUNT,
+      index: isCommonEnglish ? commonWordIndex : LEADING_CONVERSION_COUNT,
     };
   }
   const [completion] = isEnglishLikely ? english.completeWord(keys, 1) : [];
@@ -83,7 +83,7 @@ function findEnglishWord(
     completion.isCommon && keys.length > MIN_LEADING_ENGLISH_LENGTH;
   return {
     text: completion.text,
-    index: isSecond ? 1 : PROTECTED_CANDIDATE_COUNT,
+    index: isSecond ? 1 : LEADING_CONVERSION_COUNT,
   };
 }
 
@@ -99,7 +99,7 @@ export function addMixedCandidates(
       let next = readNext(source);
       while (
         next !== null &&
-        conversions.length < PROTECTED_CANDIDATE_COUNT &&
+        conversions.length < LEADING_CONVERSION_COUNT &&
         (next.keyCount === keys.length || conversions.length === 0)
       ) {
         conversions.push(next);

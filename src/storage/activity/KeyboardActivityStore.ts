@@ -6,7 +6,7 @@ import { PendingActivity } from './PendingActivity';
 import {
   hasActivity,
   mergeNextBatch,
-  settleStagedBatch,
+  resolveStagedBatch,
   type MergeDatabases,
 } from './privateMerge';
 import {
@@ -42,7 +42,7 @@ export class KeyboardActivityStore implements ActivityStore {
   open({ canMerge }: { canMerge: boolean }): void {
     this.isOpen = true;
     this.hasFlushFailed = false;
-    attemptWrite(() => settleStagedBatch(this.databases));
+    attemptWrite(() => resolveStagedBatch(this.databases));
     this.refreshSources();
     this.latestTime = Math.max(
       this.latestTime,

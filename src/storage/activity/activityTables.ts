@@ -1,6 +1,6 @@
 import type { LearnedAssociation, LearnedWord } from '../models';
 
-/** Voids the uses of `text` up to `forgottenAt` in the other database too. */
+/** Invalidates the uses of `text` up to `forgottenAt` in the other database too. */
 export interface Tombstone {
   text: string;
   forgottenAt: number;

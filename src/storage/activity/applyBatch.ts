@@ -27,7 +27,7 @@ export function addLearnedRows<Row extends { lastUsed: number }>(
   }
 }
 
-/** Adds `batch` to `database` in one transaction. The tombstones of each side void the older rows of the other. */
+/** Adds `batch` to `database` in one transaction. The tombstones of each side invalidate the older rows of the other. */
 export function applyBatch(
   database: SqlDatabase,
   { tombstones, learnedWords, learnedAssociations, dailyCounts }: ActivityBatch,

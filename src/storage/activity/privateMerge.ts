@@ -12,8 +12,8 @@ import {
 import { applyBatch } from './applyBatch';
 
 // No transaction spans two files, so a batch moves in three: the private database stages it under an id, the shared
-// one applies it and records the id, and the private one settles it. An interruption at any point is resolved by
-// settling, which looks the id up.
+// one applies it and records the id, and the private one resolves it. An interruption at any point is repaired by
+// that last step, which looks the id up.
 
 /** Keeps each transaction short, and its rows small in the keyboard's heap. */
 const BATCH_ROWS_PER_TABLE = 250;
@@ -36,7 +36,7 @@ export function hasActivity(database: SqlDatabase): boolean {
  * Drops the staged batch if the shared database has it, and otherwise returns it to the private tables.
  * It stays staged while the shared database is unreadable.
  */
-export function settleStagedBatch({
+export function resolveStagedBatch({
   sharedDatabase,
   privateDatabase,
 }: MergeDatabases): void {
@@ -64,7 +64,7 @@ export function settleStagedBatch({
 function stageBatch(privateDatabase: SqlDatabase, id: string): ActivityBatch {
   return privateDatabase.transact(transaction => {
     const batch: ActivityBatch = {
-      // All tombstones go first, so that no later row adds to a count that they void.
+      // All tombstones go first, so that no later row adds to a count that they invalidate.
       tombstones: takeRows(transaction, TOMBSTONE_TABLE, MAX_TOMBSTONE_COUNT),
       learnedWords: takeRows(transaction, WORD_TABLE, BATCH_ROWS_PER_TABLE),
       learnedAssociations: takeRows(
@@ -91,7 +91,7 @@ export function mergeNextBatch(databases: MergeDatabases): void {
   const { sharedDatabase, privateDatabase } = databases;
   // Throws before anything is staged for a database that cannot be written.
   sharedDatabase.transact(() => {});
-  settleStagedBatch(databases);
+  resolveStagedBatch(databases);
   const id = createId();
   const batch = stageBatch(privateDatabase, id);
   try {
@@ -101,6 +101,6 @@ export function mergeNextBatch(databases: MergeDatabases): void {
       transaction.execute('INSERT INTO mergedBatches (id) VALUES (?)', [id]);
     });
   } finally {
-    settleStagedBatch(databases);
+    resolveStagedBatch(databases);
   }
 }
