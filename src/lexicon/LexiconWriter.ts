@@ -12,7 +12,7 @@ import { forEachIndex, type Steps } from './steps';
 import { UintList } from './UintList';
 import { writeSections } from './writeSections';
 
-export const MAX_SYLLABLE_COUNT = 0xffff;
+const MAX_SYLLABLE_COUNT = 0xffff;
 const HASH_SLOTS_PER_ENTRY = 1.35;
 
 export interface LexiconWriterOptions {

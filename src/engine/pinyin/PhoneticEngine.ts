@@ -147,11 +147,13 @@ export class PhoneticEngine implements InputEngine {
   private findEnd(keys: string): { endColumns: Column[]; keyCount: number } {
     const { resources, lattice } = this;
     for (let keyCount = keys.length; keyCount > 0; keyCount--) {
-      const column = lattice.getColumn(keyCount);
-      const endColumns = [column, lattice.getCompletionColumn(keyCount)];
+      const endColumns = [
+        lattice.getColumn(keyCount),
+        lattice.getCompletionColumn(keyCount),
+      ];
       if (
         resources.profile.searchesInitials &&
-        column.leadingMatches[0]?.penalty !== 0
+        !lattice.startsWithExactWord(keyCount)
       ) {
         endColumns.push(
           buildInitialsColumn(

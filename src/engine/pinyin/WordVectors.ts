@@ -1,8 +1,11 @@
-import type { Sections, UintArray } from '../../lexicon/format';
+import {
+  COST_PER_DECADE,
+  type Sections,
+  type UintArray,
+} from '../../lexicon/format';
 import { VECTOR_LENGTH, VECTOR_SCALE } from './modelFormat';
 
-/** Cost units in one nat. */
-const COST_PER_NAT = 10.86;
+const COST_PER_NAT = COST_PER_DECADE / Math.LN10;
 const COST_PER_PRODUCT_UNIT = -COST_PER_NAT / VECTOR_SCALE ** 2;
 
 function viewSigned({ buffer, byteOffset, length }: UintArray): Int8Array {

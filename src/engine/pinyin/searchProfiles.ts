@@ -33,7 +33,7 @@ export const LETTER_PROFILE: SearchProfile = {
   inexactMargin: 45,
   completionArcCount: 4,
   completionMargin: 15,
-  suspectCost: 185,
+  suspectCost: 180,
   abbreviationPenalty: 60,
   completionPenalty: 75,
   completionPenaltyPerKey: 30,

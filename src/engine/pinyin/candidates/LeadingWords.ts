@@ -1,4 +1,4 @@
-import { UNKNOWN_WORD_ID } from '../../../lexicon/format';
+import { NOT_FOUND, UNKNOWN_WORD_ID } from '../../../lexicon/format';
 import type { Lexicon } from '../../../lexicon/Lexicon';
 import { MinHeap } from '../../../lexicon/MinHeap';
 import {
@@ -19,7 +19,7 @@ const PENALTY_MARGIN = 20;
 /** A word of several syllables that costs less than this is listed under any reading: 香港 for `xiangang`. */
 const COMMON_WORD_COST = 105;
 
-/** An arc of the lattice, or the entries `entry`..`entryEnd` of one node. */
+/** An arc of the lattice, the entries `entry`..`entryEnd` of one node or, when `entry` is `NOT_FOUND`, a whole match. */
 interface QueueItem {
   cost: number;
   match: Match;
@@ -46,6 +46,7 @@ export class LeadingWords {
     (left, right) => left.cost - right.cost,
   );
   private readonly lexicon: Lexicon;
+  private readonly contextCost: number;
 
   constructor(
     { states, leadingMatches, leadingArcs }: Column,
@@ -77,12 +78,12 @@ export class LeadingWords {
         });
       }
     }
-    const contextCost = hasContext ? model.getBackoffCost(history) : 0;
+    this.contextCost = hasContext ? model.getBackoffCost(history) : 0;
     for (const match of leadingMatches) {
       if (this.isListed(match)) {
-        this.queueEntries(match, contextCost, Infinity);
+        this.queueMatch(match);
       } else if (countSyllables(match) > 1) {
-        this.queueEntries(match, contextCost, COMMON_WORD_COST);
+        this.queueEntries(match, COMMON_WORD_COST);
       }
     }
     const bestPath = this.getPath(0);
@@ -99,6 +100,10 @@ export class LeadingWords {
         return null;
       }
       const { cost, match, entry } = item;
+      if (entry === NOT_FOUND) {
+        this.queueEntries(match, Infinity);
+        continue;
+      }
       const arc = item.arc ?? {
         cost,
         previous: match.states[0],
@@ -131,12 +136,20 @@ export class LeadingWords {
     );
   }
 
+  /** Initials match hundreds of nodes, so a match's entries are queued only when its best one may be due. */
+  private queueMatch(match: Match): void {
+    const { nodeBestCosts } = this.lexicon.sections;
+    let bestCost = Infinity;
+    for (let node = match.node; node < match.nodeEnd; node++) {
+      bestCost =
+        nodeBestCosts[node] < bestCost ? nodeBestCosts[node] : bestCost;
+    }
+    const cost = bestCost + match.penalty + this.contextCost;
+    this.queue.push({ cost, match, arc: null, entry: NOT_FOUND, entryEnd: 0 });
+  }
+
   /** With a finite `maxCost`, only the best entry of each node is queued, if it costs less. */
-  private queueEntries(
-    match: Match,
-    contextCost: number,
-    maxCost: number,
-  ): void {
+  private queueEntries(match: Match, maxCost: number): void {
     const { nodeEntryStarts, nodeEntryCounts, entryCosts } =
       this.lexicon.sections;
     for (let node = match.node; node < match.nodeEnd; node++) {
@@ -145,7 +158,7 @@ export class LeadingWords {
         const entryEnd =
           entry + (maxCost === Infinity ? nodeEntryCounts[node] : 1);
         this.queue.push({
-          cost: entryCosts[entry] + match.penalty + contextCost,
+          cost: entryCosts[entry] + match.penalty + this.contextCost,
           match,
           arc: null,
           entry,

@@ -7,7 +7,7 @@ const FUZZY_PENALTY = 40;
 /** For a misspelling that a spelling table lists. */
 const LISTED_CORRECTION_PENALTY = 50;
 /** For an abbreviation where no whole syllable ends: whoever abbreviates one syllable abbreviates the next. */
-const REPEATED_ABBREVIATION_PENALTY = 30;
+const REPEATED_ABBREVIATION_PENALTY = 20;
 /** Every typist passes through `zh`, which must show 这 and 中 beside the words with the initials z and h. */
 const FIRST_ABBREVIATION_BONUS = 12;
 /** For a correction of keys that may just be unfinished. */

@@ -12,7 +12,7 @@ export class Beam {
 
   /** `rivalCost` is that of a known path to the same key, or `Infinity`. */
   constructor(
-    private readonly capacity: number,
+    readonly capacity: number,
     private readonly margin: number,
     rivalCost: number,
   ) {

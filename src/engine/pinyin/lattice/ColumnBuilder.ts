@@ -106,21 +106,21 @@ export class ColumnBuilder {
     const { beam, resources, leadingMatches, leadingArcs } = this;
     const { prefixCount } = resources.profile;
     const states = mergeArcs(beam, resources);
-    let prefixes = prunePrefixes(
+    const prefixes = prunePrefixes(
       this.prefixes,
       beam.getRetainedCost(),
       prefixCount,
     );
-    let learnedPrefixes = prunePrefixes(
+    const learnedPrefixes = prunePrefixes(
       this.learnedPrefixes,
       beam.getRetainedCost(),
       prefixCount,
     );
     if (states.length > 0 && !this.isLast) {
       const root = createRootMatch(states);
-      prefixes = [...prefixes, root];
+      prefixes.push(root);
       if (!resources.learnedWords.isEmpty()) {
-        learnedPrefixes = [...learnedPrefixes, root];
+        learnedPrefixes.push(root);
       }
     }
     return {
@@ -195,7 +195,9 @@ export class ColumnBuilder {
       previous,
       edge,
     };
-    scorer.scoreWords(match, beam);
+    if (minCost < beam.maxCost) {
+      scorer.scoreWords(match, beam);
+    }
     if (isLeading) {
       this.leadingMatches.push(match);
     }

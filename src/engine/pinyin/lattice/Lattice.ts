@@ -15,6 +15,7 @@ import {
 const SUSPECT_KEY_COUNT = 5;
 /** The keys that are then read again. */
 const REREAD_KEY_COUNT = 7;
+const MIN_EXACT_WORD_KEY_COUNT = 3;
 
 interface KeyRecord {
   press: KeyPress;
@@ -80,6 +81,20 @@ export class Lattice {
     return this.columns[this.graph.vertexIndexes[keyCount]];
   }
 
+  /** Whether the first `keyCount` keys, or three or more of them, spell a word exactly: `zhes` is no initials, `heb` is. */
+  startsWithExactWord(keyCount: number): boolean {
+    for (
+      let count = Math.min(keyCount, MIN_EXACT_WORD_KEY_COUNT);
+      count <= keyCount;
+      count++
+    ) {
+      if (this.getColumn(count).leadingMatches[0]?.penalty === 0) {
+        return true;
+      }
+    }
+    return false;
+  }
+
   getCompletionColumn(keyCount: number): Column {
     return this.records[keyCount - 1].completions;
   }
@@ -124,7 +139,7 @@ export class Lattice {
     }
   }
 
-  /** Whether the keys up to `index` have no reading, a costly one, or one that ends in a correction. */
+  /** Whether the keys up to `index` have no reading, a costly one, or one that ends in a correction after a suspect key. */
   private isSuspect(index: number): boolean {
     const { records } = this;
     const { cost } = records[index];
@@ -134,7 +149,8 @@ export class Lattice {
     return (
       cost === Infinity ||
       cost - earlierCost > this.resources.profile.suspectCost ||
-      (state?.cost === cost && state.arcs[0].match.edge?.isExact === false)
+      (records[index - 1]?.suspectedBy >= 0 &&
+        state?.arcs[0].match.edge?.isExact === false)
     );
   }
 

@@ -41,7 +41,9 @@ export class RangeScorer implements WordScorer {
     const startElement = firstWordId << COST_BIT_COUNT;
     const endElement = endWordId << COST_BIT_COUNT;
 
-    for (let index = 0, count = states.length; index < count; index++) {
+    const stateCount =
+      states.length < beam.capacity ? states.length : beam.capacity;
+    for (let index = 0; index < stateCount; index++) {
       const state = states[index];
       const pathCost = state.cost + penalty;
       if (pathCost + minWordCost >= beam.maxCost) {

@@ -5,8 +5,8 @@ import type { Match } from './latticeTypes';
 export const WORD_BONUS = 2;
 
 /** Bounds for skipping work: a word is assumed to cost at least this, and at most this less than its unigram. */
-export const MIN_WORD_COST = 15;
-const MAX_CONTEXT_GAIN = 50;
+export const MIN_WORD_COST = 20;
+const MAX_CONTEXT_GAIN = 42;
 
 export function estimateMinWordCost(unigramCost: number): number {
   return unigramCost > MIN_WORD_COST + MAX_CONTEXT_GAIN

@@ -9,7 +9,7 @@ import {
   type SearchResources,
 } from './latticeTypes';
 
-const INITIAL_PENALTY = 5;
+const INITIAL_PENALTY = 1;
 const MIN_INITIAL_COUNT = 2;
 const MAX_KEY_COUNT = 10;
 /** No arc beats a rival of this cost, so only the matches of a single word go on. */
