@@ -126,3 +126,21 @@ test.each([
   },
   60_000,
 );
+
+test('a result that arrives after a change of field stays in the Buffer', async () => {
+  const { typeKeys, tools, translator, textProxy, getBlockTexts } =
+    await createFixture();
+  jest.spyOn(translator, 'getAvailability').mockResolvedValue('ready');
+  jest.spyOn(translator, 'translateText').mockResolvedValue('Hello');
+  typeKeys('nihao ');
+  await tools.openTranslate();
+  const job = tools.runJob({ kind: 'translate' });
+
+  textProxy.focusField();
+  await job;
+
+  expect([textProxy.getText(), getBlockTexts()]).toEqual([
+    '',
+    ['你好', 'Hello'],
+  ]);
+});

@@ -27,10 +27,11 @@ export function isForgotten<Row extends { lastUsed: number }>(
   row: Row,
   times: TombstoneTimes,
 ): boolean {
-  const isVoidedBy = (text: string) => row.lastUsed <= (times.get(text) ?? -1);
+  const isForgottenBy = (text: string) =>
+    row.lastUsed <= (times.get(text) ?? -1);
   return (
-    isVoidedBy(ALL_TEXTS) ||
-    textColumns.some(column => isVoidedBy(String(row[column])))
+    isForgottenBy(ALL_TEXTS) ||
+    textColumns.some(column => isForgottenBy(String(row[column])))
   );
 }
 
