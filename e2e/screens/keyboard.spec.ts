@@ -1,9 +1,25 @@
 import { hintStrings } from '../../src/localization/hintStrings';
+import { DEFAULT_SCHEME_OPTIONS } from '../../src/storage/builtinSchemes';
 import { THEME_IDS, type ThemeId } from '../../src/storage/settings';
 import { tapControls } from '../support/buffer';
 import { test, type OpenOptions, type Phone } from '../support/phone';
 
 const LONG_PRESS_MS = 700;
+
+const SCHEME_WITHOUT_DICTIONARY = {
+  ...DEFAULT_SCHEME_OPTIONS,
+  id: 'cangjie',
+  name: '仓颉五代',
+  kind: 'imported',
+  source: 'imported',
+  importDetails: {
+    importedAt: 1,
+    engineKind: 'table',
+    dictionaryId: 'missing',
+    entryCount: 1,
+    extraKeys: '',
+  },
+};
 
 /** Starts from the idle Full Pinyin keyboard in an empty chat field. */
 type Scene = (phone: Phone) => Promise<unknown>;
@@ -82,10 +98,16 @@ const RARE_SCENES: Record<string, Scene> = {
     );
   },
   async forget(phone) {
-    await phone.typeKeys('shijian');
-    await tapControls(phone, 'candidate-2');
-    await phone.typeKeys('shijian');
+    await typeLearnedWord(phone);
     await phone.hold(phone.keyboard.getByTestId('candidate-0'), LONG_PRESS_MS);
+  },
+  async learnedCandidates(phone) {
+    await typeLearnedWord(phone);
+    await tapControls(phone, 'candidates-expand');
+  },
+  async learnedWords(phone) {
+    await RARE_SCENES.learnedCandidates(phone);
+    await tapControls(phone, 'candidates-forget');
   },
   async capsLock(phone) {
     await tapControls(phone, 'key-language');
@@ -111,6 +133,15 @@ const RARE_SCENES: Record<string, Scene> = {
     await phone.focusField('chat');
   },
   hapticsExplanation: phone => tapControls(phone, 'pet', 'setting-haptics'),
+  async failedScheme(phone) {
+    await phone.setControls({ hasFullAccess: true });
+    await phone.writeStorage((storage, scheme) => {
+      storage.schemes.addSchemes([scheme]);
+      storage.settings.updateSettings({ currentSchemeId: scheme.id });
+    }, SCHEME_WITHOUT_DICTIONARY);
+    await phone.focusField('chat');
+    await phone.keyboard.getByTestId('keyboard-notice').waitFor();
+  },
 };
 
 const SIZES: Record<string, OpenOptions> = {
@@ -118,6 +149,12 @@ const SIZES: Record<string, OpenOptions> = {
   390: { width: 390, height: 844, language: 'zh-Hans' },
   landscape: { width: 844, height: 390, language: 'zh-Hant' },
 };
+
+async function typeLearnedWord(phone: Phone) {
+  await phone.typeKeys('shijian');
+  await tapControls(phone, 'candidate-2');
+  await phone.typeKeys('shijian');
+}
 
 async function pressKeys(phone: Phone, ...keyIds: string[]) {
   const points = await Promise.all(

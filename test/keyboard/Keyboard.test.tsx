@@ -40,6 +40,16 @@ describe('typing', () => {
     expect(screen.getByTestId('composition')).toHaveTextContent('ni');
   });
 
+  test('the preview outlasts the lift, so that the candidates are drawn first', async () => {
+    const { scheduler } = await renderKeyboard();
+
+    tapKeys('n');
+    expect(screen.getByTestId('key-preview')).toHaveTextContent('n');
+    act(() => scheduler.advanceTime(50));
+
+    expect(screen.queryByTestId('key-preview')).toBeNull();
+  });
+
   test('a touch that the system cancels types nothing', async () => {
     const { getCompositionText } = await renderKeyboard();
 

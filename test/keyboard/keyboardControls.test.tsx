@@ -21,6 +21,39 @@ describe('bar', () => {
     expect(getCompositionText()).toBe('chi fan le');
   });
 
+  test('the candidate panel lists the learned words and forgets the chosen one', async () => {
+    const { typeKeys, storage } = await renderKeyboard();
+    act(() => typeKeys('chifanle{Select:吃}{Select:烦}{Select:了},chifanle'));
+
+    pressControls('candidates-expand', 'candidates-forget');
+    expect(screen.getByTestId('learned-word-0')).toHaveAccessibleName('吃烦了');
+    pressControls('learned-word-0', 'forget-confirm');
+
+    expect(storage.learning.findWords('pinyin', 'chi fan le')).toEqual([]);
+    expect(screen.getByTestId('candidate-panel')).toBeOnTheScreen();
+  });
+
+  test('the candidate panel has no Forget button without a learned word', async () => {
+    await renderKeyboard();
+    tapKeys('n', 'i');
+
+    pressControls('candidates-expand');
+
+    expect(screen.queryByTestId('candidates-forget')).toBeNull();
+  });
+
+  test('a screen reader finds only the visible half of the bar', async () => {
+    await renderKeyboard();
+    expect(screen.queryByTestId('candidates-expand')).toBeNull();
+    expect(screen.queryByTestId('composition')).toBeNull();
+
+    tapKeys('n');
+
+    expect(screen.queryByTestId('pet')).toBeNull();
+    expect(screen.queryByTestId('buffer-toggle')).toBeNull();
+    expect(screen.queryByTestId('suggestions-dismiss')).toBeNull();
+  });
+
   test('a wide bar loads enough candidates to fill it', async () => {
     const { host } = await renderKeyboard();
     act(() => host.setState({ width: 844, isLandscape: true }));
