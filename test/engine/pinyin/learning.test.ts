@@ -97,21 +97,32 @@ test('a forgotten phrase is gone, also after a restart', async () => {
 test('a phrase that is no longer among the recent words is still found', async () => {
   const { engine, learning } = await createLearningFixture();
   commitTexts(engine, 'luoyixuan', '骆', '翊', '暄');
-  const listRecentWords = () => [
-    {
-      codeSpace: 'pinyin',
-      code: 'de',
-      text: '的',
-      count: 1,
-      lastUsed: 1,
-      lastSelected: 0,
-    },
-  ];
-  jest.spyOn(learning, 'listRecentWords').mockImplementation(listRecentWords);
+  jest
+    .spyOn(learning, 'listRecentWords')
+    .mockImplementation((codeSpace, limit) =>
+      Array.from({ length: limit }, (_, index) => ({
+        codeSpace,
+        code: 'de',
+        text: String(index),
+        count: 1,
+        lastUsed: 1,
+        lastSelected: 0,
+      })),
+    );
 
   expect(
     decodeKeys(createEngineFixture({ learning }), 'luoyixuan').texts[0],
   ).toBe('骆翊暄');
+});
+
+test('typing queries no words while all of them are in memory', async () => {
+  const { engine, learning } = await createLearningFixture();
+  commitTexts(engine, 'shi', '狮');
+  const findWords = jest.spyOn(learning, 'findWords');
+
+  decodeKeys(engine, 'shizi');
+
+  expect(findWords).not.toHaveBeenCalled();
 });
 
 test('a stored code with an unknown syllable is ignored', async () => {

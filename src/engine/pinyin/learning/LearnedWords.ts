@@ -16,6 +16,8 @@ import { RecentAssociations } from './RecentAssociations';
 
 /** The rows that are read at the start. An older word is found only when its code is the whole input. */
 const LOADED_WORD_COUNT = 600;
+/** An older word of more syllables is not looked up, which keeps the query off most keys of a sentence. */
+const MAX_UNLOADED_SYLLABLE_COUNT = 6;
 /** The words are read again when learning has added this many, which bounds the heap. */
 const MAX_WORD_COUNT = 2000;
 
@@ -55,6 +57,7 @@ export class LearnedWords {
   private readonly children = new Map<number, number>();
   private readonly texts = new Set<string>();
   private associations: RecentAssociations;
+  private hasUnloadedWords = false;
   private totalCount = 0;
   private lastSelectionOrder = 0;
 
@@ -116,23 +119,34 @@ export class LearnedWords {
     };
   }
 
-  /** The stored words with this code, recent or not. */
-  findStoredWords(code: string): RecentWord[] {
-    return this.isEmpty()
-      ? []
-      : this.repository
-          .findWords(this.codeSpace, code)
-          .map(row => this.findWord(row) ?? convertRow(row));
+  /** The stored words with this code. It queries the repository only when that may hold words that are not loaded. */
+  findStoredWords(code: string): readonly RecentWord[] {
+    const syllableIds = this.listSyllableIds(code);
+    const node = syllableIds.reduce(
+      (parent, id) => this.findChild(parent, id),
+      ROOT_NODE,
+    );
+    const recentWords = node === NOT_FOUND ? [] : this.nodes[node].words;
+    if (
+      !this.hasUnloadedWords ||
+      syllableIds.length > MAX_UNLOADED_SYLLABLE_COUNT
+    ) {
+      return recentWords;
+    }
+    return this.repository
+      .findWords(this.codeSpace, code)
+      .map(
+        row =>
+          recentWords.find(({ text }) => text === row.text) ?? convertRow(row),
+      );
   }
 
   recordWord({ text, code }: Word, isSelected: boolean): void {
     const { codeSpace } = this;
     const word =
-      this.findWord({ text, code }) ??
-      this.addWord(
-        this.findStoredWords(code).find(stored => stored.text === text) ??
-          convertRow({ text, code, count: 0, lastSelected: 0 }),
-      );
+      this.findStoredWords(code).find(stored => stored.text === text) ??
+      convertRow({ text, code, count: 0, lastSelected: 0 });
+    this.addWord(word);
     this.repository.recordWord({ codeSpace, code, text, isSelected });
     word.count++;
     this.totalCount++;
@@ -166,12 +180,12 @@ export class LearnedWords {
     this.children.clear();
     this.texts.clear();
     this.totalCount = 0;
-    for (const row of this.repository.listRecentWords(
+    const rows = this.repository.listRecentWords(
       this.codeSpace,
       LOADED_WORD_COUNT,
-    )) {
-      this.addWord(convertRow(row));
-    }
+    );
+    this.hasUnloadedWords = rows.length === LOADED_WORD_COUNT;
+    rows.forEach(row => this.addWord(convertRow(row)));
   }
 
   private listSyllableIds(code: string): number[] {
@@ -180,20 +194,11 @@ export class LearnedWords {
       .map(syllable => this.lexicon.findSyllableId(syllable));
   }
 
-  private findWord({ text, code }: Word): RecentWord | undefined {
-    const node = this.listSyllableIds(code).reduce(
-      (parent, id) => this.findChild(parent, id),
-      ROOT_NODE,
-    );
-    return this.nodes[node]?.words.find(
-      word => word.text === text && word.code === code,
-    );
-  }
-
-  private addWord(word: RecentWord): RecentWord {
+  /** Does nothing for a word that is in the trie already, or whose code the lexicon cannot spell. */
+  private addWord(word: RecentWord): void {
     const syllableIds = this.listSyllableIds(word.code);
     if (syllableIds.includes(NOT_FOUND)) {
-      return word;
+      return;
     }
     let node = ROOT_NODE;
     for (const syllableId of syllableIds) {
@@ -208,14 +213,17 @@ export class LearnedWords {
       }
       node = child;
     }
-    this.nodes[node].words.push(word);
+    const { words } = this.nodes[node];
+    if (words.includes(word)) {
+      return;
+    }
+    words.push(word);
     this.texts.add(word.text);
     this.totalCount += word.count;
     this.lastSelectionOrder = Math.max(
       this.lastSelectionOrder,
       word.selectionOrder,
     );
-    return word;
   }
 
   private resolveEntry(word: RecentWord): number {
