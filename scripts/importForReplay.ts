@@ -92,10 +92,15 @@ export async function importForReplay(
     name: basename(filePath),
     path: `${services.directories.temporary}/picked`,
   };
-  const { size } = statSync(filePath);
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats?.isFile()) {
+    throw new Error(
+      `--import ${filePath} is not a file; expected a ZIP file or a text dictionary`,
+    );
+  }
   try {
     // The simulated disk is memory, so an oversized file is refused before it is copied there.
-    if (size >= FILE_LIMIT_BYTES) {
+    if (stats.size >= FILE_LIMIT_BYTES) {
       throw new ImportError('fileTooLarge');
     }
     phone.device.fileSystem.writeFile(file.path, readFileSync(filePath));

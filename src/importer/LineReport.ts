@@ -1,4 +1,5 @@
 export type SkipReason =
+  | 'heading'
   | 'missingCode'
   | 'missingText'
   | 'missingSeparator'

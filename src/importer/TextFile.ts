@@ -9,7 +9,7 @@ const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const BYTE_ORDER_MARK = /^\ufeff/;
 
-/** The length of the whole lines in `bytes`. A final carriage return may be the first half of CRLF, so it waits. */
+/** The length of the whole lines in `bytes`. A final carriage return may be the first half of CRLF, so it is excluded. */
 function measureWholeLines(bytes: Uint8Array): number {
   return (
     Math.max(
@@ -17,6 +17,11 @@ function measureWholeLines(bytes: Uint8Array): number {
       bytes.lastIndexOf(CARRIAGE_RETURN, -2),
     ) + 1
   );
+}
+
+/** UTF-16 and UTF-32 may be well-formed as UTF-8, with a NUL beside every line end. A stray NUL spoils only its line. */
+function hasWideCodeUnits(lines: readonly string[]): boolean {
+  return lines.filter(line => line.includes('\0')).length > lines.length / 2;
 }
 
 /** A UTF-8 file that is read in chunks. Lines end with LF, CRLF or CR. */
@@ -65,10 +70,6 @@ export class TextFile {
       offset,
       CHUNK_BYTE_COUNT,
     );
-    // Text in UTF-16 or UTF-32 has zero bytes, and may be well-formed as UTF-8.
-    if (bytes.includes(0)) {
-      throw new ImportError('notUtf8', this.name);
-    }
     const isLastChunk = offset + bytes.length >= this.size;
     const byteCount = isLastChunk ? bytes.length : measureWholeLines(bytes);
     if (byteCount === 0) {
@@ -82,6 +83,9 @@ export class TextFile {
       .split('\n');
     if (lines[lines.length - 1] === '') {
       lines.pop();
+    }
+    if (offset === 0 && hasWideCodeUnits(lines)) {
+      throw new ImportError('notUtf8', this.name);
     }
     return { lines, byteCount };
   }

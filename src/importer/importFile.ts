@@ -23,6 +23,10 @@ function isZipSignature([first, second, third]: Uint8Array): boolean {
   return first === 0x50 && second === 0x4b && third < 0x09;
 }
 
+/** Documents, other archives and binary dictionaries. Some are ZIP files, and none can be saved as UTF-8. */
+const UNSUPPORTED_FILE_NAME =
+  /\.(?:xlsx?|numbers|ods|docx?|pages|pdf|rar|7z|t?gz|tar|scel|bdict|qpyd)$/i;
+
 /** The part of the progress that reading an archive's schemas takes. */
 const INSPECTION_SHARE = 0.03;
 
@@ -76,12 +80,20 @@ async function planFile(
   if (size >= FILE_LIMIT_BYTES) {
     throw new ImportError('fileTooLarge');
   }
+  if (UNSUPPORTED_FILE_NAME.test(file.name)) {
+    throw new ImportError('unsupportedFormat', file.name);
+  }
   const isArchive =
     /\.zip$/i.test(file.name) ||
     isZipSignature(await fileSystem.readBytes(file.path, 0, 3));
   return isArchive
     ? planArchive(task, services, file, chooseSchemas)
-    : [planTextScheme(new TextFile(fileSystem, file.path, file.name, size))];
+    : [
+        await planTextScheme(
+          task,
+          new TextFile(fileSystem, file.path, file.name, size),
+        ),
+      ];
 }
 
 /**

@@ -27,6 +27,14 @@ export const importFailureStrings = defineStrings<FailureMessages>({
       `A file couldn’t be read or saved. Free some storage and try again. (${subject})`,
     fileTooLarge: () =>
       `This file is too large. Choose one under ${FILE_LIMIT_MB} MB.`,
+    unsupportedFormat: ({ subject }) =>
+      `${subject} isn’t a ZIP file or plain text. Compress a Rime scheme as ZIP, or export the dictionary as UTF-8 text (.txt or .csv).`,
+    loneRimeFile: ({ subject }) =>
+      `${subject} is only one part of a Rime scheme. Compress the scheme’s whole folder and import the ZIP file.`,
+    nestedArchive: ({ subject }) =>
+      `This ZIP file holds another one, ${subject}. Unzip it and import that file.`,
+    misreadFileName: ({ subject }) =>
+      `The scheme needs ${subject}, but the Chinese file names in this ZIP file aren’t UTF-8. Compress the folder again in the phone’s Files app, or with UTF-8 names.`,
     notUtf8: ({ subject }) =>
       `${subject} isn’t UTF-8 text. Save the file as UTF-8 and import it again.`,
     lineTooLong: ({ subject, lineNumber }) =>
@@ -48,7 +56,7 @@ export const importFailureStrings = defineStrings<FailureMessages>({
     unsafePath: ({ subject }) =>
       `This ZIP file is unsafe: the path ${subject} leads outside it.`,
     noSchema: () =>
-      'This ZIP file holds no Rime schema (a .schema.yaml file). If it holds a text dictionary, unzip it and import the .txt file.',
+      'This ZIP file holds no Rime schema (a .schema.yaml file). If it holds a text dictionary, unzip it and import that file.',
     unknownSchema: ({ subject }) =>
       `This ZIP file has no schema named ${subject}.`,
     noDictionary: () =>
@@ -79,6 +87,14 @@ export const importFailureStrings = defineStrings<FailureMessages>({
     storageFailed: ({ subject }) =>
       `无法读取或保存文件。请腾出一些存储空间后重试。（${subject}）`,
     fileTooLarge: () => `文件太大，请选择小于 ${FILE_LIMIT_MB} MB 的文件。`,
+    unsupportedFormat: ({ subject }) =>
+      `${subject} 不是 ZIP 压缩包或纯文本。请把 Rime 方案压缩成 ZIP，或把词库导出为 UTF-8 文本（.txt 或 .csv）。`,
+    loneRimeFile: ({ subject }) =>
+      `${subject} 只是 Rime 方案的一部分。请压缩方案所在的整个文件夹，再导入 ZIP 文件。`,
+    nestedArchive: ({ subject }) =>
+      `压缩包里还有一个压缩包 ${subject}。请解压后导入它。`,
+    misreadFileName: ({ subject }) =>
+      `方案需要 ${subject}，但压缩包里的中文文件名不是 UTF-8 编码。请用手机的“文件”应用重新压缩，或在压缩时选用 UTF-8 文件名。`,
     notUtf8: ({ subject }) =>
       `${subject} 不是 UTF-8 文本。请另存为 UTF-8 编码后再导入。`,
     lineTooLong: ({ subject, lineNumber }) =>
@@ -97,7 +113,7 @@ export const importFailureStrings = defineStrings<FailureMessages>({
     unsafePath: ({ subject }) =>
       `压缩包不安全：路径 ${subject} 指向了压缩包之外。`,
     noSchema: () =>
-      '压缩包里没有 Rime 方案（.schema.yaml 文件）。如果是文本词库，请解压后导入 .txt 文件。',
+      '压缩包里没有 Rime 方案（.schema.yaml 文件）。如果是文本词库，请解压后导入词库文件。',
     unknownSchema: ({ subject }) => `压缩包里没有名为 ${subject} 的方案。`,
     noDictionary: () => '此方案不使用词库打字，且 Lua 脚本不会运行。',
     chordSchema: () => '此方案需要实体键盘并击，暂不支持。',
@@ -121,6 +137,14 @@ export const importFailureStrings = defineStrings<FailureMessages>({
     storageFailed: ({ subject }) =>
       `無法讀取或儲存檔案。請空出一些儲存空間後再試一次。（${subject}）`,
     fileTooLarge: () => `檔案太大，請選擇小於 ${FILE_LIMIT_MB} MB 的檔案。`,
+    unsupportedFormat: ({ subject }) =>
+      `${subject} 不是 ZIP 壓縮檔或純文字檔。請把 Rime 方案壓縮成 ZIP，或把詞庫匯出為 UTF-8 文字檔（.txt 或 .csv）。`,
+    loneRimeFile: ({ subject }) =>
+      `${subject} 只是 Rime 方案的一部分。請壓縮方案所在的整個資料夾，再匯入 ZIP 檔案。`,
+    nestedArchive: ({ subject }) =>
+      `壓縮檔裡還有一個壓縮檔 ${subject}。請解壓縮後匯入它。`,
+    misreadFileName: ({ subject }) =>
+      `方案需要 ${subject}，但壓縮檔裡的中文檔名不是 UTF-8 編碼。請用手機的「檔案」App 重新壓縮，或在壓縮時選用 UTF-8 檔名。`,
     notUtf8: ({ subject }) =>
       `${subject} 不是 UTF-8 文字檔。請另存為 UTF-8 編碼後再匯入。`,
     lineTooLong: ({ subject, lineNumber }) =>
@@ -140,7 +164,7 @@ export const importFailureStrings = defineStrings<FailureMessages>({
     unsafePath: ({ subject }) =>
       `壓縮檔不安全：路徑 ${subject} 指向壓縮檔之外。`,
     noSchema: () =>
-      '壓縮檔裡沒有 Rime 方案（.schema.yaml 檔案）。如果是文字詞庫，請解壓縮後匯入 .txt 檔案。',
+      '壓縮檔裡沒有 Rime 方案（.schema.yaml 檔案）。如果是文字詞庫，請解壓縮後匯入詞庫檔案。',
     unknownSchema: ({ subject }) => `壓縮檔裡沒有名為 ${subject} 的方案。`,
     noDictionary: () => '此方案不使用詞庫打字，且 Lua 指令碼不會執行。',
     chordSchema: () => '此方案需要實體鍵盤並擊，目前不支援。',

@@ -10,10 +10,11 @@ import { TextFile } from '../TextFile';
 import {
   compareByDepth,
   getFileName,
-  getPathOutline,
+  getPathPattern,
   isMetadataPath,
-  isSameOrMisread,
-  leavesArchive,
+  isMisreadPath,
+  isOutsideArchive,
+  isSameOrMisreadPath,
   normalizePath,
 } from './archivePaths';
 import type { ConfigNode } from './config/ConfigNode';
@@ -28,7 +29,7 @@ function validateEntries(entries: readonly ArchiveEntry[]): void {
     throw new ImportError('tooManyArchiveEntries');
   }
   const unsafeEntry = entries.find(({ path }) =>
-    leavesArchive(normalizePath(path)),
+    isOutsideArchive(normalizePath(path)),
   );
   if (unsafeEntry !== undefined) {
     throw new ImportError('unsafePath', unsafeEntry.path);
@@ -43,7 +44,9 @@ export class SchemeArchive {
   /** The files, shallowest first. */
   readonly paths: readonly string[];
   private readonly entries: ReadonlyMap<string, ArchiveEntry>;
-  private readonly pathsByOutline = new Map<string, string[]>();
+  private readonly pathsByPattern = new Map<string, string[]>();
+  /** The path that each inexactly matched entry stands for, so that one entry never stands for two. */
+  private readonly pathAliases = new Map<string, string>();
   private readonly files = new Map<string, TextFile>();
   private readonly configs = new Map<string, ConfigNode>();
   private extractionCount = 0;
@@ -61,10 +64,10 @@ export class SchemeArchive {
     );
     this.paths = [...this.entries.keys()].sort(compareByDepth);
     for (const path of this.paths) {
-      const outline = getPathOutline(path);
-      const paths = this.pathsByOutline.get(outline) ?? [];
+      const pattern = getPathPattern(path);
+      const paths = this.pathsByPattern.get(pattern) ?? [];
       paths.push(path);
-      this.pathsByOutline.set(outline, paths);
+      this.pathsByPattern.set(pattern, paths);
     }
   }
 
@@ -90,9 +93,18 @@ export class SchemeArchive {
     }
     // The phone may read a Chinese entry name in another character set, so that it differs from the name in the YAML.
     const similarPaths = (
-      this.pathsByOutline.get(getPathOutline(path)) ?? []
-    ).filter(similarPath => isSameOrMisread(similarPath, path));
-    return similarPaths.length === 1 ? similarPaths[0] : null;
+      this.pathsByPattern.get(getPathPattern(path)) ?? []
+    ).filter(similarPath => isSameOrMisreadPath(similarPath, path));
+    const [entryPath] = similarPaths;
+    const alias = path.toLowerCase();
+    if (
+      similarPaths.length !== 1 ||
+      (this.pathAliases.get(entryPath) ?? alias) !== alias
+    ) {
+      return null;
+    }
+    this.pathAliases.set(entryPath, alias);
+    return entryPath;
   }
 
   /** Finds `name` in `directory`, or else in any other, since an archive may hold several packages side by side. */
@@ -101,6 +113,18 @@ export class SchemeArchive {
       this.findLocalPath(directory, name) ??
       this.paths.find(path => path === name || path.endsWith(`/${name}`)) ??
       null
+    );
+  }
+
+  /** The failure for a required file `name` that `findPath` did not find. */
+  createMissingFileError(name: string): ImportError {
+    const pattern = getPathPattern(getFileName(name));
+    const hasMisreadMatch = this.paths
+      .map(getFileName)
+      .some(each => isMisreadPath(each) && getPathPattern(each) === pattern);
+    return new ImportError(
+      hasMisreadMatch ? 'misreadFileName' : 'missingFile',
+      name,
     );
   }
 

@@ -58,8 +58,14 @@ function findSchemaDirectories(archive: SchemeArchive): Map<string, string> {
 async function readSchemaList(
   task: ImportTask,
   archive: SchemeArchive,
-  directory: string,
+  mainDirectory: string,
 ) {
+  // The user's own list may lie above the directory of the schemas.
+  const directory =
+    archive.paths
+      .filter(path => getFileName(path) === 'default.custom.yaml')
+      .map(getDirectory)
+      .find(each => mainDirectory.startsWith(each)) ?? mainDirectory;
   const config: ResolvedConfig | null = await resolveFile(
     task,
     archive,
@@ -81,9 +87,11 @@ async function readChoice(
   try {
     const config = await resolveFile(task, archive, directory, `${id}.schema`);
     name = getString(config.root, 'schema/name').trim() || id;
+    await task.pauseIfDue();
     const schema = readSchema(archive, directory, config);
     return { id, name, schema, failure: null };
   } catch (error) {
+    task.assertNotCancelled();
     return { id, name, schema: null, failure: getImportFailure(error) };
   }
 }
@@ -96,7 +104,10 @@ export async function listSchemas(
   const directories = findSchemaDirectories(archive);
   const [mainDirectory] = directories.values();
   if (mainDirectory === undefined) {
-    throw new ImportError('noSchema');
+    const zipPath = archive.paths.find(path => /\.zip$/i.test(path));
+    throw zipPath === undefined
+      ? new ImportError('noSchema')
+      : new ImportError('nestedArchive', getFileName(zipPath));
   }
   const listedIds = (await readSchemaList(task, archive, mainDirectory)).filter(
     id => directories.has(id),

@@ -1,6 +1,5 @@
 import type { LexiconCatalog } from '../../lexicon/LexiconCatalog';
 import { BuiltinWords } from '../BuiltinWords';
-import { ImportError } from '../ImportError';
 import type { Omission } from '../ImportResult';
 import type { ImportTask } from '../ImportTask';
 import type { DictionarySource, PhraseSource, SchemePlan } from '../SchemePlan';
@@ -38,7 +37,7 @@ async function openTables(
     for (const name of getStrings(header, 'import_tables')) {
       const path = archive.findPath(directory, `${name}.dict.yaml`);
       if (path === null) {
-        throw new ImportError('missingFile', `${name}.dict.yaml`);
+        throw archive.createMissingFileError(`${name}.dict.yaml`);
       }
       await openTable(path);
     }

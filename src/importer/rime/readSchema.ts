@@ -2,7 +2,7 @@ import type { ImportedOptions } from '../../engine/imported/ImportedOptions';
 import type { RewriteRule } from '../../engine/imported/rewriteRules';
 import { SEPARATOR_KEY } from '../../engine/InputEngine';
 import { DEFAULT_TABLE_OPTIONS } from '../../engine/table/TableOptions';
-import { ImportError, getImportFailure } from '../ImportError';
+import { getImportFailure } from '../ImportError';
 import type { Omission } from '../ImportResult';
 import type { SchemePlan, StandInDictionary } from '../SchemePlan';
 import { parseRules } from './algebra/parseRules';
@@ -115,7 +115,7 @@ function findDictionary(
   const standIn = STOCK_DICTIONARIES.get(name);
   if (path === null) {
     if (standIn === undefined || engineKind === 'table') {
-      throw new ImportError('missingFile', `${name}.dict.yaml`);
+      throw archive.createMissingFileError(`${name}.dict.yaml`);
     }
     omissions.push({ kind: 'stockDictionary', name });
     return standIn;
@@ -147,7 +147,7 @@ export function readSchema(
       !hasEngine || (affectsSpelling && name !== PINYIN_PRESET),
   );
   if (essentialReference !== undefined) {
-    throw new ImportError('missingFile', essentialReference.name);
+    throw archive.createMissingFileError(essentialReference.name);
   }
   const components = readComponents(root);
   const omissions: Omission[] = [

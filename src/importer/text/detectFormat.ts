@@ -1,5 +1,7 @@
 import type { Steps } from '../../lexicon/steps';
-import { parseEntry, parseNumber } from './parseEntry';
+import { findHeadingLine } from './findHeadingLine';
+import { isNumber, parseEntry } from './parseEntry';
+import { isDataLine, readFileHeader, type FileHeader } from './readFileHeader';
 import {
   createAlignedFormat,
   createColumnFormat,
@@ -9,17 +11,25 @@ import {
   type Column,
   type RowFormat,
 } from './rowFormats';
-import { DELIMITERS, splitFields, type Delimiter } from './splitFields';
+import {
+  PUNCTUATION_DELIMITERS,
+  splitFields,
+  type Delimiter,
+} from './splitFields';
 
-interface FileFormat {
-  /** Leading lines that hold settings or column names. */
-  headerLineCount: number;
+export interface FileFormat {
+  header: FileHeader;
+  /** A first row that is a title or holds unknown column names. */
+  headingLine: string | null;
   readRow: RowFormat;
 }
 
 const SAMPLE_LINE_COUNT = 200;
-const MAX_TITLE_LINE_COUNT = 10;
 const VALID_LINE_SCORE = 6;
+/** A number is more often a weight than a text. */
+const NUMERIC_TEXT_SCORE = 3;
+const SINGLE_CASE_CODE_SCORE = 2;
+const WEIGHT_SCORE = 1;
 /** The share of the sample that must have a further column for it to belong to the format. */
 const MIN_COLUMN_SHARE = 0.25;
 
@@ -30,62 +40,12 @@ const COLUMN_ORDERS: readonly (readonly Column[])[] = [
   ['code', 'text', 'language', 'other'],
   ['text', 'weight', 'code'],
   ['code', 'weight', 'text'],
+  ['rowNumber', 'code', 'text', 'weight'],
+  ['rowNumber', 'text', 'code', 'weight'],
 ];
 
-const COLUMN_NAMES: readonly (readonly [Column, RegExp])[] = [
-  [
-    'code',
-    /^(?:codes?|keys?|shortcut|pinyin|input|[编編]?[码碼]|拼音|[输輸]入[码碼])$/i,
-  ],
-  [
-    'text',
-    /^(?:text|words?|phrase|output|[词詞][条條语語组組]?|字[词詞]?|文[字本]|短[语語]|[汉漢]字|[内內]容)$/i,
-  ],
-  [
-    'weight',
-    /^(?:weight|freq(?:uency)?|count|[权權]重|[词詞字][频頻]|[频頻]率)$/i,
-  ],
-];
-
-/** `[Data]` ends the settings of a fcitx table, and `...` the header of a Rime table. */
-const SETTINGS_END = /^\s*(?:\[(?:Data|数据)\]|\.\.\.)\s*$/;
-const SETTINGS_LINE = /^(?:name:|KeyCode=|键码=)/;
-const IGNORED_LINE = /^\s*(?:#|```|\/\/ |sep=.$)|^[\s,;"]*$/;
 const POINT_GROUPED_NUMBER = /^[1-9]\d{0,2}(?:\.\d{3})+$/;
-const PLAIN_CODE = /^(?:[a-z]+|[A-Z]+)$/;
-
-/** Comments, blank lines, Markdown fences and a spreadsheet's empty rows. */
-export function isIgnoredLine(line: string): boolean {
-  return IGNORED_LINE.test(line);
-}
-
-function countSettingsLines(lines: readonly string[]): number {
-  const endIndex = lines.findIndex(line => SETTINGS_END.test(line));
-  const hasSettings = lines
-    .slice(0, endIndex + 1)
-    .some(line => SETTINGS_LINE.test(line));
-  return hasSettings ? endIndex + 1 : 0;
-}
-
-function findNamedFormat(lines: readonly string[]): FileFormat | null {
-  for (const [index, line] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
-    for (const delimiter of isIgnoredLine(line) ? [] : DELIMITERS) {
-      const columns = splitFields(line, delimiter).map(
-        name =>
-          COLUMN_NAMES.find(([, names]) => names.test(name))?.[0] ?? 'other',
-      );
-      const isAllNamed = columns.length > 1 && !columns.includes('other');
-      if (
-        isAllNamed ||
-        (columns.includes('code') && columns.includes('text'))
-      ) {
-        const readRow = createColumnFormat(delimiter, columns);
-        return { headerLineCount: index + 1, readRow };
-      }
-    }
-  }
-  return null;
-}
+const SINGLE_CASE_CODE = /^(?:[a-z]+|[A-Z]+)$/;
 
 function createColumnFormats(sample: readonly string[], delimiter: Delimiter) {
   const fieldCounts = sample
@@ -116,9 +76,9 @@ function listFormats(sample: readonly string[]): RowFormat[] {
     : [
         ...tabFormats,
         readPositionedPhrase,
-        ...DELIMITERS.slice(1, -1)
-          .filter(isInSample)
-          .flatMap(delimiter => createColumnFormats(sample, delimiter)),
+        ...PUNCTUATION_DELIMITERS.filter(isInSample).flatMap(delimiter =>
+          createColumnFormats(sample, delimiter),
+        ),
         readSpacedCodeFirst,
         readSpacedTextFirst,
       ];
@@ -131,11 +91,10 @@ function scoreLine(readRow: RowFormat, line: string): number {
     return 0;
   }
   const [{ code, text, weight }] = row;
-  if (!Number.isNaN(parseNumber(text))) {
-    return 0;
-  }
   return (
-    VALID_LINE_SCORE + (PLAIN_CODE.test(code) ? 2 : 0) + (weight === '' ? 0 : 1)
+    (isNumber(text) ? NUMERIC_TEXT_SCORE : VALID_LINE_SCORE) +
+    (SINGLE_CASE_CODE.test(code) ? SINGLE_CASE_CODE_SCORE : 0) +
+    (weight === '' ? 0 : WEIGHT_SCORE)
   );
 }
 
@@ -149,11 +108,11 @@ function hasThousandsPoints(
     .flatMap(row =>
       typeof row === 'string' || row[0].weight === '' ? [] : [row[0].weight],
     );
-  const pointedWeights = weights.filter(weight => weight.includes('.'));
+  const weightsWithPoint = weights.filter(weight => weight.includes('.'));
   return (
-    pointedWeights.length > 0 &&
-    pointedWeights.length < weights.length &&
-    pointedWeights.every(weight => POINT_GROUPED_NUMBER.test(weight))
+    weightsWithPoint.length > 0 &&
+    weightsWithPoint.length < weights.length &&
+    weightsWithPoint.every(weight => POINT_GROUPED_NUMBER.test(weight))
   );
 }
 
@@ -171,20 +130,36 @@ function removeThousandsPoints(readRow: RowFormat): RowFormat {
   };
 }
 
+/** A declared layout comes first. One without a code or a text is final, so that the file is refused. */
+function listCandidateFormats(
+  { layout }: FileHeader,
+  sample: readonly string[],
+): RowFormat[] {
+  const formats =
+    sample.length > 0 ? listFormats(sample) : [readSpacedCodeFirst];
+  if (layout === null) {
+    return formats;
+  }
+  const { delimiter, columns } = layout;
+  const isComplete = columns.includes('code') && columns.includes('text');
+  return [
+    createColumnFormat(delimiter, columns),
+    ...(isComplete ? formats : []),
+  ];
+}
+
 /** Chooses one format for the whole file from its leading `lines`. */
-export function* detectFormat(lines: readonly string[]): Steps<FileFormat> {
-  const settingsLineCount = countSettingsLines(lines);
-  const namedFormat = settingsLineCount === 0 ? findNamedFormat(lines) : null;
-  const headerLineCount = namedFormat?.headerLineCount ?? settingsLineCount;
-  const rows = lines
-    .slice(headerLineCount)
-    .filter(line => !isIgnoredLine(line));
+export function* detectFormat(
+  lines: readonly string[],
+  fileName: string,
+): Steps<FileFormat> {
+  const header = readFileHeader(lines, fileName);
+  const rows = lines.filter((line, index) =>
+    isDataLine(header, line, index + 1),
+  );
   const stride = Math.ceil(rows.length / SAMPLE_LINE_COUNT);
   const sample = rows.filter((_, index) => index % stride === 0);
-  const formats = [
-    ...(namedFormat ? [namedFormat.readRow] : []),
-    ...(sample.length > 0 ? listFormats(sample) : [readSpacedCodeFirst]),
-  ];
+  const formats = listCandidateFormats(header, sample);
   const scores: number[] = [];
   for (const format of formats) {
     scores.push(sample.reduce((sum, line) => sum + scoreLine(format, line), 0));
@@ -192,7 +167,8 @@ export function* detectFormat(lines: readonly string[]): Steps<FileFormat> {
   }
   const readRow = formats[scores.indexOf(Math.max(...scores))];
   return {
-    headerLineCount,
+    header,
+    headingLine: findHeadingLine(readRow, sample),
     readRow: hasThousandsPoints(readRow, sample)
       ? removeThousandsPoints(readRow)
       : readRow,

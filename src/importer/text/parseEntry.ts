@@ -12,19 +12,20 @@ export interface RawEntry {
 
 const PLAIN_CODE = /^[a-z]+$/;
 const PRINTABLE_ASCII = /^[!-~]+$/;
-const SYLLABLE_SEPARATORS = /[\s'’]/g;
+/** Syllable separators, combining tone marks and zero-width characters. */
+const UNTYPED_CHARACTERS = /[\s'’]|[\u0300-\u036f]|[\u200b-\u200d]/g;
 const CONTROL_CHARACTER = /[^ -~\u00a0-\uffff]/;
-const UNCLOSED_QUOTE = /^"[^"]+$/;
+const UNCLOSED_QUOTE = /^"(?:[^"]|"")+$/;
 const DECIMAL_NUMBER = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d{1,2})?$/i;
 const GROUPED_NUMBER = /^[-+]?[1-9]\d{0,2}(?:[,'\s]\d{3})+(?:\.\d+)?$/;
 const DECIMAL_COMMA_NUMBER = /^[-+]?\d+,\d+$/;
 
 /** Returns NaN unless `field` is a number as a person or a spreadsheet writes it. */
-export function parseNumber(field: string): number {
+function parseNumber(field: string): number {
   if (DECIMAL_NUMBER.test(field)) {
     return Number(field);
   }
-  const normalized = field.normalize('NFKC');
+  const normalized = field.normalize('NFKC').replace(/%$/, '');
   if (GROUPED_NUMBER.test(normalized)) {
     return Number(normalized.replace(/[,'\s]/g, ''));
   }
@@ -34,15 +35,19 @@ export function parseNumber(field: string): number {
   return DECIMAL_NUMBER.test(normalized) ? Number(normalized) : NaN;
 }
 
-/** The keys that type `field`: `Ni Hao`, `ni'hao` and full-width letters all give `nihao`. */
+export function isNumber(field: string): boolean {
+  return !Number.isNaN(parseNumber(field));
+}
+
+/** The keys that type `field`: `Ni Hao`, `ni'hao`, `nǐ hǎo` and full-width letters all give `nihao`. */
 export function normalizeCode(field: string): string {
   return PLAIN_CODE.test(field)
     ? field
     : field
-        .normalize('NFKC')
+        .normalize('NFKD')
         .toLowerCase()
-        .replace(SYLLABLE_SEPARATORS, '')
-        .replace(/ü/g, 'v');
+        .replace(/u\u0308/g, 'v')
+        .replace(UNTYPED_CHARACTERS, '');
 }
 
 export function parseEntry(raw: RawEntry): DictEntry | SkipReason {
@@ -57,7 +62,7 @@ export function parseEntry(raw: RawEntry): DictEntry | SkipReason {
   }
   if (!PRINTABLE_ASCII.test(code)) {
     // A word and its frequency.
-    return Number.isNaN(parseNumber(text)) ? 'invalidCode' : 'missingCode';
+    return isNumber(text) ? 'missingCode' : 'invalidCode';
   }
   if (
     code.length > MAX_COMPOSITION_KEY_COUNT ||

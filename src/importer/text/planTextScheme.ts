@@ -1,5 +1,8 @@
+import { ImportError } from '../ImportError';
+import type { ImportTask } from '../ImportTask';
 import type { SchemePlan } from '../SchemePlan';
 import type { TextFile } from '../TextFile';
+import { detectFormat } from './detectFormat';
 import { readTextDictionary } from './readTextDictionary';
 
 const PRINTABLE_KEYS = String.fromCharCode(
@@ -7,7 +10,26 @@ const PRINTABLE_KEYS = String.fromCharCode(
 );
 const FILE_EXTENSION = /(?:\.dict)?\.[a-z]{1,4}$/i;
 
-export function planTextScheme(file: TextFile): SchemePlan {
+const MIN_SAMPLE_LINE_COUNT = 1000;
+/** The first line of RTF, XML, HTML or JSON, many of whose other lines would parse as entries. */
+const MARKUP_START =
+  /^(?:\{\\rtf|<\?xml|<!doctype|<html|[[{]\s*$|\[?\{\s*"|\[\s*\{)/i;
+const RIME_CONFIG_KEY = /^(?:schema|schema_list|patch):\s*(?:[#{[]|$)/;
+
+export async function planTextScheme(
+  task: ImportTask,
+  file: TextFile,
+): Promise<SchemePlan> {
+  const leadingLines = await file.readLeadingLines(
+    lines => lines.length >= MIN_SAMPLE_LINE_COUNT,
+  );
+  if (MARKUP_START.test(leadingLines[0] ?? '')) {
+    throw new ImportError('unsupportedFormat', file.name);
+  }
+  if (leadingLines.some(line => RIME_CONFIG_KEY.test(line))) {
+    throw new ImportError('loneRimeFile', file.name);
+  }
+  const format = await task.runSteps(detectFormat(leadingLines, file.name));
   return {
     name: file.name.replace(FILE_EXTENSION, '').trim() || file.name,
     engineKind: 'table',
@@ -15,8 +37,8 @@ export function planTextScheme(file: TextFile): SchemePlan {
       key: file.name,
       byteCount: file.size,
       sortsByWeight: true,
-      readEntries: (task, lineReport, addEntry) =>
-        readTextDictionary(task, file, lineReport, addEntry),
+      readEntries: (readTask, lineReport, addEntry) =>
+        readTextDictionary(readTask, file, format, lineReport, addEntry),
     },
     phraseSources: [],
     algebra: [],
@@ -33,6 +55,9 @@ export function planTextScheme(file: TextFile): SchemePlan {
     },
     autoCommitUnique: false,
     ranking: { putsCharactersFirst: false, putsRareCharactersLast: false },
-    omissions: [],
+    omissions: format.header.importedTables.map(name => ({
+      kind: 'missingReference',
+      name: `${name}.dict.yaml`,
+    })),
   };
 }

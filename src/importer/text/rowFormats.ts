@@ -1,21 +1,20 @@
 import type { SkipReason } from '../LineReport';
-import { parseNumber, type RawEntry } from './parseEntry';
+import { isNumber, type RawEntry } from './parseEntry';
 import { splitFields, type Delimiter } from './splitFields';
 
 /** Divides a line into the fields of its entries. Only a line of space-separated texts holds more than one. */
 export type RowFormat = (line: string) => RawEntry[] | SkipReason;
 
 /** `language` holds a tag such as `zh-CN`; `other` is ignored. */
-export type Column = 'code' | 'text' | 'weight' | 'language' | 'other';
+export type Column =
+  'code' | 'text' | 'weight' | 'language' | 'rowNumber' | 'other';
 
 const LANGUAGE_TAG = /^(?:[a-z]{2}|[a-z]{2,3}(?:[-_]\w+)+)?$/i;
-const NON_ASCII = /[^ -~]/;
+export const NON_ASCII = /[^ -~]/;
+const ROW_NUMBER = /^\d*$/;
+const HAN_TEXT = /^[\u3400-\u9fff]+$/;
 const LETTER = /[a-zａ-ｚ]/i;
 const POSITIONED_PHRASE = /^([a-z]+)(?:=(\d+),|,(\d+)=)(.*)$/i;
-
-function isNumber(field: string): boolean {
-  return !Number.isNaN(parseNumber(field));
-}
 
 function mapColumns(
   fields: readonly string[],
@@ -24,10 +23,20 @@ function mapColumns(
   if (fields.length > columns.length) {
     return 'tooManyColumns';
   }
-  const row = { code: '', text: '', weight: '', language: '', other: '' };
+  const row = {
+    code: '',
+    text: '',
+    weight: '',
+    language: '',
+    rowNumber: '',
+    other: '',
+  };
   fields.forEach((field, index) => {
     row[columns[index]] = field;
   });
+  if (!ROW_NUMBER.test(row.rowNumber)) {
+    return 'tooManyColumns';
+  }
   // A number after the text is a frequency: the file is a word list without codes.
   if (columns[0] === 'text' && !LETTER.test(row.code) && isNumber(row.code)) {
     return 'missingCode';
@@ -72,11 +81,20 @@ function splitSpacedLine(line: string) {
   };
 }
 
-/** `code text [text…] [weight]`. Several ASCII words may be one text or many, so they are refused. */
+/** `code text [text…] [weight]`, or one syllable a character and then the text. Several ASCII words may be one text or many, so they are refused. */
 export const readSpacedCodeFirst: RowFormat = line => {
   const { first: code, others: texts, weight } = splitSpacedLine(line);
   if (texts.length === 0) {
     return 'missingSeparator';
+  }
+  const lastText = texts[texts.length - 1];
+  const syllables = [code, ...texts.slice(0, -1)];
+  if (
+    HAN_TEXT.test(lastText) &&
+    syllables.length === lastText.length &&
+    syllables.every(syllable => LETTER.test(syllable[0]))
+  ) {
+    return [{ code: syllables.join(' '), text: lastText, weight }];
   }
   return texts.length === 1 || texts.every(text => NON_ASCII.test(text))
     ? texts.map(text => ({ code, text, weight }))

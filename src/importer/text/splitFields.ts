@@ -1,4 +1,18 @@
-export const DELIMITERS = ['\t', ',', ';', '|', '=', ' '] as const;
+/** In order of preference, so `=>` precedes `=`. */
+export const PUNCTUATION_DELIMITERS = [
+  ',',
+  ';',
+  '|',
+  '=>',
+  '=',
+  '，',
+  ':',
+  '：',
+  '->',
+  '→',
+  '⇥',
+] as const;
+export const DELIMITERS = ['\t', ...PUNCTUATION_DELIMITERS, ' '] as const;
 
 /** A space stands for any run of white space. */
 export type Delimiter = (typeof DELIMITERS)[number];

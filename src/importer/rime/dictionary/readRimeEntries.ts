@@ -26,15 +26,19 @@ const ENCODING_COST_FACTOR = 2;
 
 /** Syllables keep single spaces between them; a table code has none. */
 function normalizeCode(code: string, isPhonetic: boolean): string {
-  const surplus = isPhonetic ? '  ' : ' ';
-  return code.includes(surplus)
+  const extraSpace = isPhonetic ? '  ' : ' ';
+  return code.includes(extraSpace)
     ? code.replace(/ +/g, isPhonetic ? ' ' : '')
     : code;
 }
 
-function findRowFault({ text, code }: RimeRow): SkipReason | null {
+function findSkipReason({ text, code }: RimeRow): SkipReason | null {
   if (text === '') {
     return 'missingText';
+  }
+  // SQLite ends a string at a NUL.
+  if (text.includes('\0') || code.includes('\0')) {
+    return 'invalidText';
   }
   return text.length > MAX_TEXT_LENGTH || code.length > MAX_CODE_LENGTH
     ? 'tooLong'
@@ -108,15 +112,15 @@ export async function readRimeEntries(
       uncodedTables.add(table);
       return null;
     }
-    const fault = findRowFault(row);
-    if (fault === null) {
+    const reason = findSkipReason(row);
+    if (reason === null) {
       const { text, stem } = row;
       const code = normalizeCode(row.code, isPhonetic);
       const weight = resolveWeight(row, vocabulary);
       characterCodes.addRow(text, code, weight, stem);
       addEntry({ code, text, weight });
     }
-    return fault;
+    return reason;
   });
   await readTables(
     uncodedTask,
@@ -126,7 +130,7 @@ export async function readRimeEntries(
         return null;
       }
       return (
-        findRowFault(row) ??
+        findSkipReason(row) ??
         (addEncodedText(row.text, resolveWeight(row, vocabulary))
           ? null
           : 'notEncodable')
