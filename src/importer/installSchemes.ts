@@ -24,14 +24,14 @@ interface StagedDictionary extends CompiledDictionary {
 const SPELLING_BYTE_COUNT = 100_000;
 const NINE_KEY_DIGITS = Array.from('23456789');
 
-/** Plans with the same key share one dictionary. A table's algebra and ranking are compiled into its lexicon. */
+/** Plans with the same key share one dictionary. A table's algebra, ranking and text index are compiled into its lexicon. */
 function getDictionaryKey(plan: SchemePlan): string {
-  const { dictionary, engineKind, algebra, ranking } = plan;
+  const { dictionary, engineKind, algebra, ranking, options } = plan;
   return typeof dictionary === 'string'
     ? dictionary
     : JSON.stringify([
         dictionary.key,
-        engineKind === 'table' && [algebra, ranking],
+        engineKind === 'table' && [algebra, ranking, options.hasReverseLookup],
       ]);
 }
 

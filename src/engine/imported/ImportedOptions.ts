@@ -3,7 +3,10 @@ import { LexiconWriter } from '../../lexicon/LexiconWriter';
 import { runSteps } from '../../lexicon/steps';
 import type { RewriteRule } from './rewriteRules';
 
-/** What the keyboard needs of a schema, beside its compiled tables. The last five apply to table schemes only. */
+/** The only prefix that the keyboard's Pinyin lookup supports. */
+export const REVERSE_LOOKUP_PREFIX = 'z';
+
+/** What the keyboard needs of a schema, beside its compiled tables. `commentRules` and the later fields apply to table schemes only. */
 export interface ImportedOptions {
   /** The keys that compose. */
   alphabet: string;
@@ -17,6 +20,8 @@ export interface ImportedOptions {
   autoSelectPattern: string | null;
   offersCompletions: boolean;
   makesSentences: boolean;
+  /** Whether the keys after `REVERSE_LOOKUP_PREFIX` are read as Pinyin. */
+  hasReverseLookup: boolean;
 }
 
 // The keyboard can only map lexicon files, so the options are the JSON text of a lexicon's single entry.

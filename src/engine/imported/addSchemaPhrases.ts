@@ -5,6 +5,7 @@ import {
   prependCandidates,
   readNext,
 } from '../mixed/candidateSequences';
+import { overrideEngine } from '../mixed/overrideEngine';
 import { LEADING_PHRASE_COST } from './importedFiles';
 
 /** Offers the phrases of files such as `custom_phrase.txt` when the keys equal their code. */
@@ -21,30 +22,31 @@ export function addSchemaPhrases(
       .map(index => createLiteralCandidate(phrases.getText(index), keys));
   }
 
-  function startsPhrase(keys: string): boolean {
+  function isPhrasePrefix(keys: string): boolean {
     const { start, end } = phrases.findPrefixEntries(keys);
     return start < end;
   }
 
-  return {
+  return overrideEngine(engine, {
     acceptsKey: (key, keys) =>
-      engine.acceptsKey(key, keys) || (keys !== '' && startsPhrase(keys + key)),
+      engine.acceptsKey(key, keys) ||
+      (keys !== '' && isPhrasePrefix(keys + key)),
     shouldCommitBefore: (key, keys) =>
-      engine.shouldCommitBefore(key, keys) && !startsPhrase(keys + key),
+      engine.shouldCommitBefore(key, keys) && !isPhrasePrefix(keys + key),
     decode(input) {
       const result = engine.decode(input);
-      if (!startsPhrase(input.keys)) {
+      if (!isPhrasePrefix(input.keys)) {
         return result;
       }
       const first = readNext(result.candidates);
       const isFullMatch = first?.keyCount === input.keys.length;
-      const firsts = first === null ? [] : [first];
-      const followers = listPhrases(input.keys, false);
+      const firstCandidates = first === null ? [] : [first];
+      const followingPhrases = listPhrases(input.keys, false);
       const leading = [
         ...listPhrases(input.keys, true),
         ...(isFullMatch
-          ? [...firsts, ...followers]
-          : [...followers, ...firsts]),
+          ? [...firstCandidates, ...followingPhrases]
+          : [...followingPhrases, ...firstCandidates]),
       ];
       return {
         ...result,
@@ -52,7 +54,5 @@ export function addSchemaPhrases(
         shouldAutoCommit: false,
       };
     },
-    learnCommit: commit => engine.learnCommit(commit),
-    forgetCandidate: candidate => engine.forgetCandidate(candidate),
-  };
+  });
 }

@@ -3,12 +3,16 @@ import type { Directories } from '../../services/Directories';
 import type { Scheme, UserPhrase } from '../../storage/models';
 import type { LearningRepository } from '../../storage/repositories';
 import { SEPARATOR_KEY, type InputEngine } from '../InputEngine';
+import { overrideEngine } from '../mixed/overrideEngine';
+import { createPinyinEngine } from '../pinyin/createPinyinEngine';
 import { PhoneticEngine } from '../pinyin/PhoneticEngine';
 import { NINE_KEY_PROFILE } from '../pinyin/searchProfiles';
 import { createTableEngine } from '../table/createTableEngine';
 import type { TableOptions } from '../table/TableOptions';
+import { addReverseLookup } from './addReverseLookup';
 import { addSchemaPhrases } from './addSchemaPhrases';
 import { createFormatter } from './createFormatter';
+import { createKeypadNotation } from './createKeypadNotation';
 import { formatKeyLabels } from './formatKeyLabels';
 import { getImportedLexicon } from './getImportedLexicon';
 import {
@@ -19,7 +23,6 @@ import {
   getImportedPath,
 } from './importedFiles';
 import { readOptions, type ImportedOptions } from './ImportedOptions';
-import { KEYPAD_NOTATION } from './keypadNotation';
 
 interface ImportedEngineSources {
   scheme: Scheme;
@@ -58,12 +61,11 @@ function addSchemaKeys(
     Array.from(keys, key =>
       options.delimiters.includes(key) ? SEPARATOR_KEY : key,
     ).join('');
-  return {
+  return overrideEngine(engine, {
     acceptsKey: (key, keys) =>
       keys === ''
         ? options.initials.includes(key)
         : engine.acceptsKey(replaceDelimiters(key), keys),
-    shouldCommitBefore: (key, keys) => engine.shouldCommitBefore(key, keys),
     decode(input) {
       const keys = replaceDelimiters(input.keys);
       const result = engine.decode({ ...input, keys });
@@ -73,9 +75,7 @@ function addSchemaKeys(
         keyLabels: formatKeyLabels(keys, result.keyLabels, formatSyllable),
       };
     },
-    learnCommit: commit => engine.learnCommit(commit),
-    forgetCandidate: candidate => engine.forgetCandidate(candidate),
-  };
+  });
 }
 
 /** Throws when a file of the scheme is missing or damaged. */
@@ -100,25 +100,45 @@ export function createImportedEngine({
     learning,
     codeSpace: dictionaryId ?? 'pinyin',
   };
-  const isNineKey = scheme.layoutId === 't9';
-  const engine =
-    engineKind === 'phonetic'
+
+  function createPhoneticEngine(): InputEngine {
+    const spellingTable = openFile(SPELLINGS_FILE_NAME);
+    const phoneticSources = { ...sources, lexicons, spellingTable };
+    return scheme.layoutId === 't9'
       ? new PhoneticEngine({
-          ...sources,
-          lexicons,
-          spellingTable: openFile(SPELLINGS_FILE_NAME),
-          ...(isNineKey && {
-            profile: NINE_KEY_PROFILE,
-            notation: KEYPAD_NOTATION,
-          }),
+          ...phoneticSources,
+          profile: NINE_KEY_PROFILE,
+          notation: createKeypadNotation(sources.lexicon, spellingTable),
         })
-      : createTableEngine({
-          ...sources,
-          userPhrases,
-          options: getTableOptions(options, scheme),
-        });
+      : addSchemaKeys(new PhoneticEngine(phoneticSources), options);
+  }
+
+  function createTableSchemeEngine(): InputEngine {
+    const tableEngine = addSchemaKeys(
+      createTableEngine({
+        ...sources,
+        userPhrases,
+        options: getTableOptions(options, scheme),
+      }),
+      options,
+    );
+    if (!options.hasReverseLookup) {
+      return tableEngine;
+    }
+    const pinyinEngine = createPinyinEngine({
+      lexicons,
+      learning,
+      spelling: 'full',
+      fuzzyPairs: [],
+      correctsTypos: false,
+    });
+    return addReverseLookup(tableEngine, pinyinEngine, sources.lexicon);
+  }
+
   return addSchemaPhrases(
-    isNineKey ? engine : addSchemaKeys(engine, options),
+    engineKind === 'phonetic'
+      ? createPhoneticEngine()
+      : createTableSchemeEngine(),
     openFile(PHRASES_FILE_NAME),
   );
 }

@@ -45,6 +45,7 @@ export async function compileDictionary(
   const isPhonetic = plan.engineKind === 'phonetic';
   const writer = new LexiconWriter({
     codeKind: isPhonetic ? 'syllables' : 'characters',
+    indexesText: plan.options.hasReverseLookup,
   });
   await fileSystem.createDirectory(directory);
   const database = new EntryDatabase(databaseDriver, directory);

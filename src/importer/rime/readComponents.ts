@@ -1,3 +1,4 @@
+import { REVERSE_LOOKUP_PREFIX } from '../../engine/imported/ImportedOptions';
 import { ImportError } from '../ImportError';
 import type { Omission } from '../ImportResult';
 import type { TableRanking } from '../SchemePlan';
@@ -14,6 +15,7 @@ export interface Components {
   /** The section with the settings of the main translator. */
   section: string;
   phraseFiles: { name: string; isLeading: boolean }[];
+  hasReverseLookup: boolean;
   ranking: TableRanking;
   omissions: Omission[];
 }
@@ -41,7 +43,9 @@ function listComponents(root: ConfigNode): Component[] {
     .flatMap(list => getStrings(root, `engine/${list}`))
     .map(name => {
       const [type, section] = name.split('@');
-      const defaultSection = ENGINE_KINDS.has(type) ? 'translator' : type;
+      const defaultSection = ENGINE_KINDS.has(type)
+        ? 'translator'
+        : type.replace('reverse_lookup_translator', 'reverse_lookup');
       return { name, type, section: section ?? defaultSection };
     });
 }
@@ -77,9 +81,17 @@ export function readComponents(root: ConfigNode): Components {
     component.type === 'simplifier' &&
     engineKind === 'phonetic' &&
     SCRIPT_CONVERSION.test(getSetting(component, 'opencc_config'));
+  const reverseLookup = components.find(
+    each =>
+      engineKind === 'table' &&
+      each.type === 'reverse_lookup_translator' &&
+      getSetting(each, 'prefix') === REVERSE_LOOKUP_PREFIX &&
+      getSetting(each, 'dictionary').includes('pinyin'),
+  );
   const skipped = components.filter(
     each =>
       each !== main &&
+      each !== reverseLookup &&
       !phraseTranslators.includes(each) &&
       !REPLACED_TYPE.test(each.type) &&
       !followsScriptSetting(each),
@@ -91,6 +103,7 @@ export function readComponents(root: ConfigNode): Components {
       name: `${getSetting(each, 'user_dict')}.txt`,
       isLeading: getQuality(each) >= getQuality(main),
     })),
+    hasReverseLookup: reverseLookup !== undefined,
     ranking: {
       putsCharactersFirst: components.some(
         ({ type }) => type === 'single_char_filter',

@@ -67,7 +67,7 @@ function removeKeys(keys: string, removedKeys: string): string {
 
 function readOptions(
   root: ConfigNode,
-  { section, engineKind }: Components,
+  { section, engineKind, hasReverseLookup }: Components,
   omissions: Omission[],
 ): ImportedOptions {
   const getSpellerString = (key: string) => getString(root, `speller/${key}`);
@@ -100,6 +100,7 @@ function readOptions(
     makesSentences:
       maxCodeLength === 0 &&
       getBoolean(root, `${section}/enable_sentence`, true),
+    hasReverseLookup,
   };
 }
 

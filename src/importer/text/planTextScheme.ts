@@ -52,6 +52,7 @@ export async function planTextScheme(
       autoSelectPattern: null,
       offersCompletions: true,
       makesSentences: false,
+      hasReverseLookup: false,
     },
     autoCommitUnique: false,
     ranking: { putsCharactersFirst: false, putsRareCharactersLast: false },
