@@ -92,7 +92,9 @@ export function SpellingColumn({ style }: { style: StyleProp<ViewStyle> }) {
 
 const styles = StyleSheet.create({
   column: { borderBottomWidth: 1, overflow: 'hidden' },
+  // The raised label lets half of the next item show, which tells that the column scrolls.
   item: {
+    paddingBottom: 8,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
