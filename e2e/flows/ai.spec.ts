@@ -2,9 +2,7 @@ import type { Page } from '@playwright/test';
 import { componentStrings } from '../../src/localization/componentStrings';
 import {
   draftThreeBlocks,
-  getControl,
   openPreparedPhone,
-  tapControls,
   TEST_API_KEY,
 } from '../support/buffer';
 import { openTab, pressButtons } from '../support/companion';
@@ -38,8 +36,8 @@ test('a provider is validated, saved and tested after consent, and the keyboard 
 
   await phone.focusField('chat');
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-ai', 'preset-polish');
-  await expect(getControl(phone, 'buffer-keep-result')).toBeVisible();
+  await phone.tapControls('buffer-tool-ai', 'preset-polish');
+  await expect(phone.getControl('buffer-keep-result')).toBeVisible();
   const [ping, preset] = await phone.getHttpRequests();
   expect(JSON.parse(ping.body).messages).toEqual([
     { role: 'user', content: 'ping' },
@@ -71,8 +69,8 @@ test('after Revoke the keyboard asks again', async ({ phone, page }) => {
   await pressButtons(page, 'Revoke');
   await phone.focusField('chat');
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-ai', 'preset-polish');
-  await expect(getControl(phone, 'consent-host')).toBeVisible();
+  await phone.tapControls('buffer-tool-ai', 'preset-polish');
+  await expect(phone.getControl('consent-host')).toBeVisible();
 });
 
 test('deleting the provider deletes its key', async ({ phone, page }) => {
@@ -102,10 +100,10 @@ test('an added preset runs on the keyboard, and a deleted one leaves it', async 
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await phone.focusField('chat');
-  await expect(getControl(phone, 'shortcut-translate')).toBeVisible();
-  await expect(getControl(phone, 'shortcut-preset:polish')).toHaveCount(0);
+  await expect(phone.getControl('shortcut-translate')).toBeVisible();
+  await expect(phone.getControl('shortcut-preset:polish')).toHaveCount(0);
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-ai');
+  await phone.tapControls('buffer-tool-ai');
   await phone.tap(phone.keyboard.getByRole('button', { name: 'Pirate' }));
   await expect
     .poll(() => phone.getHttpRequests())
@@ -134,10 +132,9 @@ test('a downloaded language translates on the keyboard, and a removed one does n
 
   await phone.focusField('chat');
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-translate', 'tool-run');
-  await expect(getControl(phone, 'buffer-keep-result')).toBeVisible();
-  await tapControls(
-    phone,
+  await phone.tapControls('buffer-tool-translate', 'tool-run');
+  await expect(phone.getControl('buffer-keep-result')).toBeVisible();
+  await phone.tapControls(
     'buffer-tool-translate',
     'pair-target',
     'language-ja',

@@ -2,10 +2,8 @@ import {
   draftThreeBlocks,
   expectBlocks,
   getBlocks,
-  getControl,
   importText,
   openPreparedPhone,
-  tapControls,
 } from '../support/buffer';
 import { expect, test, type Phone } from '../support/phone';
 
@@ -13,7 +11,7 @@ const HOLD_MS = 1400;
 
 /** The point on the left edge of `character` in the first block that holds it. */
 function getCharacterEdge(phone: Phone, character: string) {
-  return getControl(phone, 'buffer-blocks').evaluate((list, target) => {
+  return phone.getControl('buffer-blocks').evaluate((list, target) => {
     const walker = document.createTreeWalker(list, NodeFilter.SHOW_TEXT);
     while (!walker.nextNode()!.textContent!.includes(target)) {}
     const range = document.createRange();
@@ -38,10 +36,10 @@ test('check 3: holding a block inserts all, sends nothing, and collapses only af
   ]);
   await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
   await page.waitForTimeout(800);
-  await expect(getControl(phone, 'buffer-panel')).toBeVisible();
+  await expect(phone.getControl('buffer-panel')).toBeVisible();
   await phone.sendTouch('touchEnd');
 
-  await expect(getControl(phone, 'buffer-panel')).toBeHidden();
+  await expect(phone.getControl('buffer-panel')).toBeHidden();
   await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
   await expect(page.getByTestId('sent-message')).toHaveCount(0);
 });
@@ -52,10 +50,10 @@ test('a tap inserts that block, Send the next, and the last closes the Buffer', 
   await openPreparedPhone(phone);
   await draftThreeBlocks(phone);
   await phone.tap(getBlocks(phone).nth(1));
-  await tapControls(phone, 'buffer-send');
+  await phone.tapControls('buffer-send');
   await expect(phone.getField('chat')).toHaveValue('谢谢，你好，');
-  await tapControls(phone, 'buffer-send');
-  await expect(getControl(phone, 'buffer-panel')).toBeHidden();
+  await phone.tapControls('buffer-send');
+  await expect(phone.getControl('buffer-panel')).toBeHidden();
 });
 
 test('sliding off Send cancels; holding it shows progress and inserts all', async ({
@@ -64,7 +62,7 @@ test('sliding off Send cancels; holding it shows progress and inserts all', asyn
 }) => {
   await openPreparedPhone(phone);
   await draftThreeBlocks(phone);
-  const center = await phone.getCenter(getControl(phone, 'buffer-send'));
+  const center = await phone.getCenter(phone.getControl('buffer-send'));
   await Promise.all([
     phone.sendTouch('touchStart', [center]),
     phone.sendTouch('touchMove', [{ x: center.x - 120, y: center.y }]),
@@ -77,11 +75,11 @@ test('sliding off Send cancels; holding it shows progress and inserts all', asyn
     page.waitForFunction(() =>
       document.querySelector('[data-testid=buffer-progress]'),
     ),
-    phone.hold(getControl(phone, 'buffer-send'), HOLD_MS),
+    phone.hold(phone.getControl('buffer-send'), HOLD_MS),
   ]);
 
   await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
-  await expect(getControl(phone, 'buffer-panel')).toBeHidden();
+  await expect(phone.getControl('buffer-panel')).toBeHidden();
 });
 
 test('check 10: offline, blocks are typed, dragged, merged, deleted and restored', async ({
@@ -89,18 +87,18 @@ test('check 10: offline, blocks are typed, dragged, merged, deleted and restored
 }) => {
   await openPreparedPhone(phone, { httpMode: 'offline' });
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-edit');
-  await getControl(phone, 'buffer-done').waitFor();
+  await phone.tapControls('buffer-edit');
+  await phone.getControl('buffer-done').waitFor();
 
   await phone.drag(getBlocks(phone).nth(0), { x: 110, y: 0 });
   await expectBlocks(phone, ['谢谢，', '你好，', '再见']);
-  await phone.tap(getControl(phone, 'buffer-block-check').nth(1));
-  await phone.tap(getControl(phone, 'buffer-block-check').nth(2));
-  await tapControls(phone, 'buffer-merge');
+  await phone.tap(phone.getControl('buffer-block-check').nth(1));
+  await phone.tap(phone.getControl('buffer-block-check').nth(2));
+  await phone.tapControls('buffer-merge');
   await expectBlocks(phone, ['谢谢，', '你好，再见']);
-  await tapControls(phone, 'buffer-move-earlier', 'buffer-delete');
+  await phone.tapControls('buffer-move-earlier', 'buffer-delete');
   await expectBlocks(phone, ['谢谢，']);
-  await tapControls(phone, 'buffer-undo', 'buffer-undo', 'buffer-redo');
+  await phone.tapControls('buffer-undo', 'buffer-undo', 'buffer-redo');
 
   await expectBlocks(phone, ['你好，再见', '谢谢，']);
   expect(await phone.getHttpRequests()).toEqual([]);
@@ -110,14 +108,14 @@ test('a block that is dragged to the edge scrolls the list', async ({
   phone,
 }) => {
   await openPreparedPhone(phone);
-  await tapControls(phone, 'buffer-toggle');
+  await phone.tapControls('buffer-toggle');
   const sentences = [1, 2, 3, 4, 5, 6].map(
     number => `This is sentence number ${number}.`,
   );
   await importText(phone, sentences.join(' '));
-  await tapControls(phone, 'buffer-edit');
-  await getControl(phone, 'buffer-done').waitFor();
-  const list = getControl(phone, 'buffer-blocks');
+  await phone.tapControls('buffer-edit');
+  await phone.getControl('buffer-done').waitFor();
+  const list = phone.getControl('buffer-blocks');
   const lastBlock = getBlocks(phone).last();
   await lastBlock.scrollIntoViewIfNeeded();
   const start = await phone.getCenter(lastBlock);
@@ -138,19 +136,19 @@ test('a tap puts the caret between two letters of a wrapped block', async ({
   page,
 }) => {
   await openPreparedPhone(phone);
-  await tapControls(phone, 'buffer-toggle');
+  await phone.tapControls('buffer-toggle');
   await importText(
     phone,
     'The meeting will be in the small room on the fourth floor, by the maZe',
   );
-  await tapControls(phone, 'buffer-edit');
-  await getControl(phone, 'buffer-done').waitFor();
+  await phone.tapControls('buffer-edit');
+  await phone.getControl('buffer-done').waitFor();
 
   await page.touchscreen.tap(
     ...(Object.values(await getCharacterEdge(phone, 'Z')) as [number, number]),
   );
-  await expect(getControl(phone, 'buffer-split')).toBeEnabled();
-  await tapControls(phone, 'buffer-split');
+  await expect(phone.getControl('buffer-split')).toBeEnabled();
+  await phone.tapControls('buffer-split');
   await phone.typeKeys('hao ');
 
   await expectBlocks(phone, [
@@ -168,9 +166,9 @@ test('check 4: timed insertion inserts the typed blocks and leaves the AI result
     settings: { timedInsert: true, timedIntervalSec: 2 },
   });
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-ai', 'preset-polish');
+  await phone.tapControls('buffer-tool-ai', 'preset-polish');
 
-  await expect(getControl(phone, 'buffer-countdown')).toBeVisible();
+  await expect(phone.getControl('buffer-countdown')).toBeVisible();
   await expect(phone.getField('chat')).toHaveValue('你好，谢谢，再见');
   await page.waitForTimeout(2500);
 
@@ -183,19 +181,18 @@ test('an imported selection is replaced, and the Buffer says so', async ({
   await openPreparedPhone(phone);
   await phone.getField('chat').fill('你好。');
   await phone.getField('chat').selectText();
-  await tapControls(phone, 'buffer-toggle', 'buffer-tool-importField');
-  await expect(getControl(phone, 'buffer-status')).toContainText(
+  await phone.tapControls('buffer-toggle', 'buffer-tool-importField');
+  await expect(phone.getControl('buffer-status')).toContainText(
     'Inserting replaces',
   );
 
-  await tapControls(
-    phone,
+  await phone.tapControls(
     'buffer-tool-translate',
     'tool-run',
     'buffer-keep-result',
   );
   await expectBlocks(phone, ['Result: [en] 你好。']);
-  await tapControls(phone, 'buffer-send');
+  await phone.tapControls('buffer-send');
 
   await expect(phone.getField('chat')).toHaveValue('[en] 你好。');
 });
@@ -204,15 +201,15 @@ test('a full Buffer draws a window of its blocks and refuses more', async ({
   phone,
 }) => {
   await openPreparedPhone(phone);
-  await tapControls(phone, 'buffer-toggle');
+  await phone.tapControls('buffer-toggle');
   await importText(phone, '今天下午三点开会吧。'.repeat(2000));
   await expect(getBlocks(phone)).toHaveCount(60);
   await expect(getBlocks(phone).last()).toBeInViewport();
 
   await phone.typeKeys('hao ');
 
-  await expect(getControl(phone, 'buffer-status')).toContainText('20,000');
-  await expect(getControl(phone, 'composition')).toContainText('hao');
+  await expect(phone.getControl('buffer-status')).toContainText('20,000');
+  await expect(phone.getControl('composition')).toContainText('hao');
 });
 
 test("the toolbar follows the user's order and toggles", async ({ phone }) => {
@@ -226,8 +223,8 @@ test("the toolbar follows the user's order and toggles", async ({ phone }) => {
       ],
     },
   });
-  await tapControls(phone, 'buffer-toggle');
-  const buttons = phone.keyboard.getByTestId(/^buffer-tool-/);
+  await phone.tapControls('buffer-toggle');
+  const buttons = phone.getControl(/^buffer-tool-/);
   await expect(buttons).toHaveCount(2);
   await expect(buttons.first()).toHaveAccessibleName('Clipboard');
 });

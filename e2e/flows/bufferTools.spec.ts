@@ -2,9 +2,7 @@ import {
   draftThreeBlocks,
   expectBlocks,
   getBlocks,
-  getControl,
   openPreparedPhone,
-  tapControls,
 } from '../support/buffer';
 import { expect, test, type Phone } from '../support/phone';
 
@@ -17,10 +15,10 @@ test('check 6: the history shows its 3 entries without reading the clipboard', a
   phone,
 }) => {
   await openPreparedPhone(phone, { clips: ['一', '二', '三'] });
-  await tapControls(phone, 'shortcut-clipboard');
-  await expect(getControl(phone, 'clip-entry')).toHaveText(['三', '二', '一']);
+  await phone.tapControls('shortcut-clipboard');
+  await expect(phone.getControl('clip-entry')).toHaveText(['三', '二', '一']);
 
-  await phone.tap(getControl(phone, 'clip-entry').nth(1));
+  await phone.tap(phone.getControl('clip-entry').nth(1));
 
   await expectBlocks(phone, ['二']);
   expect(await phone.getSystemEvents()).not.toContain('readClipboard');
@@ -28,11 +26,11 @@ test('check 6: the history shows its 3 entries without reading the clipboard', a
 
 test('one entry or all are deleted after a confirmation', async ({ phone }) => {
   await openPreparedPhone(phone, { clips: ['一', '二'] });
-  await tapControls(phone, 'shortcut-clipboard');
-  await phone.tap(getControl(phone, 'clip-delete').first());
-  await tapControls(phone, 'clip-confirm-delete');
-  await expect(getControl(phone, 'clip-entry')).toHaveText(['一']);
-  await tapControls(phone, 'clip-clear', 'clip-confirm-clear');
+  await phone.tapControls('shortcut-clipboard');
+  await phone.tap(phone.getControl('clip-delete').first());
+  await phone.tapControls('clip-confirm-delete');
+  await expect(phone.getControl('clip-entry')).toHaveText(['一']);
+  await phone.tapControls('clip-clear', 'clip-confirm-clear');
   await expect(phone.keyboard).toContainText('Nothing saved yet');
 });
 
@@ -41,15 +39,15 @@ test('check 11: dismissing the keyboard empties the Buffer and keeps the history
 }) => {
   await openPreparedPhone(phone, { clipboardText: '地址' });
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-clipboard');
+  await phone.tapControls('buffer-tool-clipboard');
   await phone.tap(getPasteControl(phone));
   await expectBlocks(phone, [...THREE_BLOCKS, '地址']);
 
   await phone.hideKeyboard();
   await phone.focusField('chat');
-  await tapControls(phone, 'shortcut-clipboard');
+  await phone.tapControls('shortcut-clipboard');
 
-  await expect(getControl(phone, 'clip-entry')).toHaveText(['地址']);
+  await expect(phone.getControl('clip-entry')).toHaveText(['地址']);
   await expectBlocks(phone, []);
 });
 
@@ -58,7 +56,7 @@ test('check 7: a pair that is not downloaded says so, with no network call', asy
 }) => {
   await openPreparedPhone(phone, { translatorMode: 'notDownloaded' });
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-translate');
+  await phone.tapControls('buffer-tool-translate');
   await expect(
     phone.keyboard.getByText('Language model not downloaded'),
   ).toBeVisible();
@@ -70,14 +68,13 @@ test('the chosen blocks are translated with the chosen pair', async ({
 }) => {
   await openPreparedPhone(phone);
   await draftThreeBlocks(phone);
-  await tapControls(
-    phone,
+  await phone.tapControls(
     'buffer-tool-translate',
     'pair-target',
     'language-ja',
   );
   await phone.tap(getBlocks(phone).nth(2));
-  await tapControls(phone, 'tool-run');
+  await phone.tapControls('tool-run');
   await expectBlocks(phone, [
     '你好，',
     '谢谢，',
@@ -92,13 +89,13 @@ test('check 8: the host is shown first, and the request waits for the confirmati
 }) => {
   await openPreparedPhone(phone, { provider: 'unconsented' });
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-ai', 'preset-polish');
-  await expect(getControl(phone, 'consent-host')).toHaveText('api.example.com');
-  await tapControls(phone, 'consent-cancel', 'buffer-tool-ai', 'preset-polish');
-  await expect(getControl(phone, 'consent-host')).toBeVisible();
+  await phone.tapControls('buffer-tool-ai', 'preset-polish');
+  await expect(phone.getControl('consent-host')).toHaveText('api.example.com');
+  await phone.tapControls('consent-cancel', 'buffer-tool-ai', 'preset-polish');
+  await expect(phone.getControl('consent-host')).toBeVisible();
   expect(await phone.getHttpRequests()).toEqual([]);
 
-  await tapControls(phone, 'consent-allow');
+  await phone.tapControls('consent-allow');
 
   await expectBlocks(phone, [...THREE_BLOCKS, 'Result: [AI] 你好，谢谢，再见']);
   expect(await phone.getHttpRequests()).toHaveLength(1);
@@ -114,7 +111,7 @@ for (const [httpMode, message] of [
   }) => {
     await openPreparedPhone(phone, { provider: 'consented', httpMode });
     await draftThreeBlocks(phone);
-    await tapControls(phone, 'buffer-tool-ai', 'preset-polish');
+    await phone.tapControls('buffer-tool-ai', 'preset-polish');
     await expect(
       phone.keyboard.getByText(message, { exact: true }),
     ).toBeVisible();
@@ -127,7 +124,7 @@ test('Cancel ends a request that hangs and brings the keys back', async ({
 }) => {
   await openPreparedPhone(phone, { provider: 'consented', httpMode: 'hang' });
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-ai', 'preset-polish', 'tool-cancel');
+  await phone.tapControls('buffer-tool-ai', 'preset-polish', 'tool-cancel');
   await expect(phone.getKey('a')).toBeVisible();
   await expectBlocks(phone, THREE_BLOCKS);
 });
@@ -140,10 +137,10 @@ test('without Full Access, AI and Paste explain themselves and translation works
     hasFullAccess: false,
   });
   await draftThreeBlocks(phone);
-  await tapControls(phone, 'buffer-tool-ai');
+  await phone.tapControls('buffer-tool-ai');
   await expect(phone.keyboard).toContainText('AI needs Full Access');
-  await tapControls(phone, 'buffer-tool-clipboard');
+  await phone.tapControls('buffer-tool-clipboard');
   await expect(getPasteControl(phone)).toBeDisabled();
-  await tapControls(phone, 'buffer-tool-translate', 'tool-run');
+  await phone.tapControls('buffer-tool-translate', 'tool-run');
   await expect(getBlocks(phone)).toHaveCount(4);
 });

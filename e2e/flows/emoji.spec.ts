@@ -7,7 +7,7 @@ function getButton(phone: Phone, name: string) {
 }
 
 async function openPanel(phone: Phone) {
-  await phone.tap(phone.keyboard.getByTestId('shortcut-emoji'));
+  await phone.tapControls('shortcut-emoji');
 }
 
 async function selectTab(phone: Phone, name: string) {
@@ -28,7 +28,7 @@ test('a typed emoji leads the panel after a restart', async ({ phone }) => {
   await openPanel(phone);
 
   await expect(
-    phone.keyboard.getByTestId('emoji-grid').getByRole('button').first(),
+    phone.getControl('emoji-grid').getByRole('button').first(),
   ).toHaveText('🍉');
 });
 
@@ -39,7 +39,7 @@ test('only the rows near the viewport are mounted, down to the flags', async ({
 
   await expect(getButton(phone, '🏁')).toBeInViewport();
   expect(
-    await phone.keyboard.getByTestId('emoji-grid').getByRole('button').count(),
+    await phone.getControl('emoji-grid').getByRole('button').count(),
   ).toBeLessThan(300);
 });
 
@@ -54,7 +54,7 @@ test('a long press chooses a skin tone, which then applies to other emoji', asyn
   await phone.tap(getButton(phone, '👌🏿'));
   await expect(phone.getField('chat')).toHaveValue('👋🏿👌🏿');
 
-  await phone.tap(phone.keyboard.getByTestId('panel-delete'));
+  await phone.tapControls('panel-delete');
 
   await expect(phone.getField('chat')).toHaveValue('👋🏿');
 });
@@ -65,14 +65,12 @@ test('a Chinese search inserts its result and none of its text', async ({
   await phone.tap(getButton(phone, 'Search emoji'));
   await phone.typeKeys('xiongmao ');
   await phone.tap(
-    phone.keyboard
-      .getByTestId('emoji-search')
-      .getByRole('button', { name: '🐼' }),
+    phone.getControl('emoji-search').getByRole('button', { name: '🐼' }),
   );
   await phone.tap(getButton(phone, 'Back to all emoji'));
 
   await expect(phone.getField('chat')).toHaveValue('🐼');
-  await expect(phone.keyboard.getByTestId('emoji-panel')).toBeVisible();
+  await expect(phone.getControl('emoji-panel')).toBeVisible();
 });
 
 test('an English search follows each letter', async ({ phone }) => {

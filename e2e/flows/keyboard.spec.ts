@@ -1,4 +1,3 @@
-import { getControl, tapControls } from '../support/buffer';
 import { expect, test, type Phone, type TouchPoint } from '../support/phone';
 
 async function getFinger(
@@ -7,7 +6,7 @@ async function getFinger(
   testId: string,
   offsetX = 0,
 ): Promise<TouchPoint> {
-  const { x, y } = await phone.getCenter(getControl(phone, testId));
+  const { x, y } = await phone.getCenter(phone.getControl(testId));
   return { id, x: x + offsetX, y };
 }
 
@@ -35,7 +34,7 @@ test.beforeEach(({ phone }) => phone.open());
 
 test('types a sentence by touch', async ({ phone }) => {
   await phone.typeKeys('jintianwanshangchishenme');
-  await expect(getControl(phone, 'composition')).toHaveText(
+  await expect(phone.getControl('composition')).toHaveText(
     'jin tian wan shang chi shen me',
   );
   await phone.typeKeys(' ');
@@ -116,7 +115,7 @@ test('a swipe up types the hint and a long press an alternate', async ({
   );
   const finger = await getFinger(phone, 0, 'key-e');
   await phone.sendTouch('touchStart', [finger]);
-  await expect(getControl(phone, 'key-alternates')).toBeVisible();
+  await expect(phone.getControl('key-alternates')).toBeVisible();
   await phone.sendTouch('touchMove', [{ ...finger, x: finger.x + 76 }]);
   await phone.sendTouch('touchEnd');
 
@@ -130,7 +129,7 @@ test('a held Delete stops at the start of the composition', async ({
   await phone.sendTouch('touchStart', [
     await getFinger(phone, 0, 'key-delete'),
   ]);
-  await expect(getControl(phone, 'composition')).toBeHidden();
+  await expect(phone.getControl('composition')).toBeHidden();
   await phone.page.waitForTimeout(400);
   await phone.sendTouch('touchEnd');
 
@@ -149,7 +148,7 @@ test('a drag on Space commits the candidate that it ends on', async ({
   phone,
 }) => {
   await phone.typeKeys('shi');
-  const expectedText = await getControl(phone, 'candidate-2').innerText();
+  const expectedText = await phone.getControl('candidate-2').innerText();
   await phone.drag(phone.getKey('space'), { x: 55, y: 0 });
 
   await expect(phone.getField('chat')).toHaveValue(expectedText);
@@ -159,7 +158,7 @@ test('a tap on the composition opens an editor where a tap puts the caret after 
   phone,
 }) => {
   await phone.typeKeys('lihao');
-  await tapControls(phone, 'composition', 'composition-key-0');
+  await phone.tapControls('composition', 'composition-key-0');
   await phone.typeKeys('\bn ');
 
   await expect(phone.getField('chat')).toHaveValue('你好');
@@ -169,9 +168,9 @@ test('the candidate panel scrolls to further candidates and closes after a selec
   phone,
 }) => {
   await phone.typeKeys('yi');
-  await tapControls(phone, 'candidates-expand');
-  await getControl(phone, 'candidate-panel').hover();
-  const candidate = getControl(phone, 'candidate-80');
+  await phone.tapControls('candidates-expand');
+  await phone.getControl('candidate-panel').hover();
+  const candidate = phone.getControl('candidate-80');
   await expect(async () => {
     await phone.page.mouse.wheel(0, 150);
     await expect(candidate).toBeAttached({ timeout: 300 });
@@ -192,15 +191,15 @@ test('a two-finger slide opens and closes the Buffer without typing', async ({
   ];
 
   await slideFingers(phone, fingers, [{ y: -70 }, { y: -70 }]);
-  await expect(getControl(phone, 'buffer-toggle')).toHaveAccessibleName(
+  await expect(phone.getControl('buffer-toggle')).toHaveAccessibleName(
     'Close Buffer',
   );
   await slideFingers(phone, fingers, [{ y: 70 }, { y: 70 }]);
 
-  await expect(getControl(phone, 'buffer-toggle')).toHaveAccessibleName(
+  await expect(phone.getControl('buffer-toggle')).toHaveAccessibleName(
     'Open Buffer',
   );
-  await expect(getControl(phone, 'buffer-toggle')).toBeInViewport();
+  await expect(phone.getControl('buffer-toggle')).toBeInViewport();
   await expect(phone.getField('chat')).toHaveValue('');
 });
 
@@ -220,13 +219,13 @@ test('a pinch on Space imports the field into the Buffer', async ({
 });
 
 test('nine-key locks a syllable from its column', async ({ phone }) => {
-  await tapControls(phone, 'pet', 'scheme-t9');
+  await phone.tapControls('pet', 'scheme-t9');
   await phone.typeKeys('64426');
-  await tapControls(phone, 'spelling-mi');
+  await phone.tapControls('spelling-mi');
 
-  await expect(getControl(phone, 'composition')).toContainText('mi');
-  await tapControls(phone, 'key-clear');
-  await expect(getControl(phone, 'composition')).toBeHidden();
+  await expect(phone.getControl('composition')).toContainText('mi');
+  await phone.tapControls('key-clear');
+  await expect(phone.getControl('composition')).toBeHidden();
 });
 
 test('a chord is previewed while held and composes one syllable', async ({
@@ -242,28 +241,27 @@ test('a chord is previewed while held and composes one syllable', async ({
     await getFinger(phone, 0, 'key-d'),
     await getFinger(phone, 1, 'key-i'),
   ]);
-  await expect(getControl(phone, 'chord-preview')).toContainText('di');
+  await expect(phone.getControl('chord-preview')).toContainText('di');
   await phone.sendTouch('touchEnd');
 
-  await expect(getControl(phone, 'composition')).toHaveText('di');
+  await expect(phone.getControl('composition')).toHaveText('di');
 });
 
 test('a pair of brackets leaves the caret inside and becomes a recent symbol', async ({
   phone,
 }) => {
-  await tapControls(phone, 'key-numbers', 'key-symbols', 'symbol-《》');
+  await phone.tapControls('key-numbers', 'key-symbols', 'symbol-《》');
   await phone.typeKeys('shu');
-  const title = await getControl(phone, 'candidate-0').innerText();
+  const title = await phone.getControl('candidate-0').innerText();
   await phone.typeKeys(' ');
   await expect(phone.getField('chat')).toHaveValue(`《${title}》`);
 
-  await tapControls(
-    phone,
+  await phone.tapControls(
     'key-numbers',
     'key-symbols',
     'symbol-category-recent',
   );
-  await expect(getControl(phone, 'symbol-《》')).toBeVisible();
+  await expect(phone.getControl('symbol-《》')).toBeVisible();
 });
 
 test('with a screen reader, each key is a target of its own', async ({

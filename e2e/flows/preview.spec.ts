@@ -42,7 +42,7 @@ test('a selection learned without Full Access survives a reload', async ({
   await phone.open({ hasFullAccess: false });
   await phone.focusField('chat');
   await phone.typeKeys('shijie');
-  const thirdCandidate = phone.keyboard.getByTestId('candidate-2');
+  const thirdCandidate = phone.getControl('candidate-2');
   const selectedText = await thirdCandidate.innerText();
   await phone.tap(thirdCandidate);
 
@@ -50,9 +50,7 @@ test('a selection learned without Full Access survives a reload', async ({
   await phone.focusField('chat');
   await phone.typeKeys('shijie');
 
-  await expect(phone.keyboard.getByTestId('candidate-0')).toHaveText(
-    selectedText,
-  );
+  await expect(phone.getControl('candidate-0')).toHaveText(selectedText);
 });
 
 test('iOS shows its own keyboard in a password field', async ({ phone }) => {

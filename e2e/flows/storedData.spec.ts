@@ -21,7 +21,7 @@ async function openScreen(phone: Phone, tabName: string, ...titles: string[]) {
 async function composeKeys(phone: Phone, keys: string) {
   await phone.focusField('chat');
   await phone.typeKeys(keys);
-  return phone.keyboard.getByTestId('candidate-0');
+  return phone.getControl('candidate-0');
 }
 
 test('counts made without Full Access reach Stats once it is granted', async ({
@@ -87,9 +87,9 @@ test('clips deleted in the app leave the keyboard’s list', async ({
 }) => {
   const showClips = async () => {
     await phone.focusField('chat');
-    await phone.tap(phone.keyboard.getByTestId('shortcut-clipboard'));
-    await phone.keyboard.getByTestId('clipboard-panel').waitFor();
-    return phone.keyboard.getByTestId('clip-entry');
+    await phone.tapControls('shortcut-clipboard');
+    await phone.getControl('clipboard-panel').waitFor();
+    return phone.getControl('clip-entry');
   };
   await phone.open({ hasFullAccess: true });
   await addSampleClips(phone);

@@ -39,7 +39,7 @@ test('Buffer tools follow their switches and their dragged order', async ({
   );
 
   await showKeyboardAfterRestart(phone);
-  await phone.tap(phone.keyboard.getByTestId('buffer-toggle'));
+  await phone.tapControls('buffer-toggle');
 
   await expect
     .poll(() => listTestIds(phone.keyboard, 'buffer-tool-'))
@@ -84,8 +84,8 @@ test('timed insertion moves a typed block into the field', async ({
   await expect(page.getByText('2 s').last()).toBeVisible();
 
   const field = await showKeyboardAfterRestart(phone);
-  await phone.tap(phone.keyboard.getByTestId('buffer-toggle'));
-  await expect(phone.keyboard.getByTestId('buffer-panel')).toBeVisible();
+  await phone.tapControls('buffer-toggle');
+  await expect(phone.getControl('buffer-panel')).toBeVisible();
   await phone.typeKeys('nihao ');
 
   await expect(field).toHaveValue('你好');
@@ -118,7 +118,7 @@ test('theme, height and one-handed mode change the preview and the keyboard', as
 
   expect(jadeBackground).not.toBe(defaultBackground);
   expect(await readBackground(phone.keyboard)).toBe(jadeBackground);
-  await expect(phone.keyboard.getByTestId('one-handed-off')).toBeVisible();
+  await expect(phone.getControl('one-handed-off')).toBeVisible();
   expect(await readKeysHeight(phone.keyboard)).toBeGreaterThan(defaultHeight);
   expect(
     await page.evaluate(

@@ -1,10 +1,4 @@
-import {
-  getBlocks,
-  getControl,
-  importText,
-  openPreparedPhone,
-  tapControls,
-} from '../support/buffer';
+import { getBlocks, importText, openPreparedPhone } from '../support/buffer';
 import { test, type Phone } from '../support/phone';
 import { SCREEN_VARIANTS } from '../support/screenVariants';
 
@@ -17,30 +11,30 @@ const CLIPS = [
 type Save = (name: string) => Promise<void>;
 
 async function draftMessage(phone: Phone) {
-  await tapControls(phone, 'buffer-toggle');
-  await getControl(phone, 'buffer-panel').waitFor();
+  await phone.tapControls('buffer-toggle');
+  await phone.getControl('buffer-panel').waitFor();
   await phone.typeKeys(
     'laoshininhao ,mingtianxiawusandiankaihui ,didianbubian \n',
   );
 }
 
 async function captureDrafting(phone: Phone, save: Save) {
-  await tapControls(phone, 'buffer-toggle');
+  await phone.tapControls('buffer-toggle');
   await save('empty');
-  await tapControls(phone, 'buffer-toggle');
+  await phone.tapControls('buffer-toggle');
   await draftMessage(phone);
   await phone.typeKeys('\nxiexie ');
   await save('typed');
   await phone.sendTouch('touchStart', [
-    await phone.getCenter(getControl(phone, 'buffer-send')),
+    await phone.getCenter(phone.getControl('buffer-send')),
   ]);
   await save('holding');
   await phone.sendTouch('touchCancel');
   await phone.hideKeyboard();
   await phone.focusField('chat');
   await draftMessage(phone);
-  await tapControls(phone, 'buffer-edit');
-  await phone.tap(getControl(phone, 'buffer-block-check').first());
+  await phone.tapControls('buffer-edit');
+  await phone.tap(phone.getControl('buffer-block-check').first());
   await phone.tap(getBlocks(phone).nth(1));
   await save('editing');
   const start = await phone.getCenter(getBlocks(phone).first());
@@ -48,66 +42,66 @@ async function captureDrafting(phone: Phone, save: Save) {
   await phone.sendTouch('touchMove', [{ x: start.x + 120, y: start.y + 30 }]);
   await save('dragging');
   await phone.sendTouch('touchEnd');
-  await tapControls(phone, 'buffer-done');
+  await phone.tapControls('buffer-done');
   await importText(phone, `${CLIPS[1]}\n${CLIPS[0]}`);
   await save('imported');
   await importText(phone, '今天下午三点开会吧。'.repeat(100));
-  await getControl(phone, 'buffer-earlier').scrollIntoViewIfNeeded();
+  await phone.getControl('buffer-earlier').scrollIntoViewIfNeeded();
   await save('long');
   await importText(phone, '字'.repeat(20_000));
   await save('limit');
 }
 
 async function captureTranslation(phone: Phone, save: Save) {
-  await tapControls(phone, 'shortcut-translate');
+  await phone.tapControls('shortcut-translate');
   await save('translate-empty');
-  await tapControls(phone, 'buffer-toggle');
+  await phone.tapControls('buffer-toggle');
   await draftMessage(phone);
-  await tapControls(phone, 'buffer-tool-translate');
+  await phone.tapControls('buffer-tool-translate');
   await save('translate');
-  await tapControls(phone, 'pair-target');
+  await phone.tapControls('pair-target');
   await save('translate-languages');
-  await tapControls(phone, 'language-fr');
+  await phone.tapControls('language-fr');
   await save('translate-not-downloaded');
   await phone.setControls({ translatorMode: 'deviceUnsupported' });
-  await tapControls(phone, 'pair-target', 'language-en');
+  await phone.tapControls('pair-target', 'language-en');
   await save('translate-device-unsupported');
   await phone.setControls({ translatorMode: 'failed' });
-  await tapControls(phone, 'panel-close', 'buffer-tool-translate', 'tool-run');
+  await phone.tapControls('panel-close', 'buffer-tool-translate', 'tool-run');
   await save('translate-failed');
   await phone.setControls({ translatorMode: 'ready' });
-  await tapControls(phone, 'tool-retry');
+  await phone.tapControls('tool-retry');
   await save('result');
 }
 
 async function captureAi(phone: Phone, save: Save) {
   await draftMessage(phone);
-  await tapControls(phone, 'buffer-tool-ai');
+  await phone.tapControls('buffer-tool-ai');
   await save('presets');
-  await tapControls(phone, 'preset-polish');
+  await phone.tapControls('preset-polish');
   await save('consent');
   await phone.setControls({ httpMode: 'hang' });
-  await tapControls(phone, 'consent-allow');
+  await phone.tapControls('consent-allow');
   await save('progress');
   await phone.setControls({ httpMode: '401' });
-  await tapControls(phone, 'tool-cancel', 'buffer-tool-ai', 'preset-polish');
-  await getControl(phone, 'tool-retry').waitFor();
+  await phone.tapControls('tool-cancel', 'buffer-tool-ai', 'preset-polish');
+  await phone.getControl('tool-retry').waitFor();
   await save('key-refused');
-  await tapControls(phone, 'panel-close', 'buffer-tool-clipboard');
-  await phone.tap(getControl(phone, 'clip-delete').nth(1));
+  await phone.tapControls('panel-close', 'buffer-tool-clipboard');
+  await phone.tap(phone.getControl('clip-delete').nth(1));
   await save('clipboard');
-  await tapControls(phone, 'clip-clear');
+  await phone.tapControls('clip-clear');
   await save('clipboard-clear');
-  await tapControls(phone, 'clip-confirm-clear');
+  await phone.tapControls('clip-confirm-clear');
   await save('clipboard-empty');
 }
 
 async function captureWithoutFullAccess(phone: Phone, save: Save) {
   await draftMessage(phone);
   await save('countdown');
-  await tapControls(phone, 'buffer-tool-ai');
+  await phone.tapControls('buffer-tool-ai');
   await save('ai-no-full-access');
-  await tapControls(phone, 'buffer-tool-clipboard');
+  await phone.tapControls('buffer-tool-clipboard');
   await save('clipboard-no-full-access');
 }
 

@@ -1,7 +1,6 @@
 import { hintStrings } from '../../src/localization/hintStrings';
 import { DEFAULT_SCHEME_OPTIONS } from '../../src/storage/builtinSchemes';
 import { THEME_IDS, type ThemeId } from '../../src/storage/settings';
-import { tapControls } from '../support/buffer';
 import { test, type OpenOptions, type Phone } from '../support/phone';
 
 const LONG_PRESS_MS = 700;
@@ -30,7 +29,7 @@ const SCENES: Record<string, Scene> = {
     await phone.typeKeys('jintianwanshangchishenme');
   },
   async keyPreview(phone) {
-    await tapControls(phone, 'key-numbers');
+    await phone.tapControls('key-numbers');
     await pressKeys(phone, '?');
   },
   async swipe(phone) {
@@ -45,52 +44,52 @@ const SCENES: Record<string, Scene> = {
   },
   async candidates(phone) {
     await phone.typeKeys('shijian');
-    await tapControls(phone, 'candidates-expand');
+    await phone.tapControls('candidates-expand');
   },
   async compositionCaret(phone) {
     await phone.typeKeys('nihaoshijie');
-    await tapControls(phone, 'composition');
-    await phone.keyboard.getByTestId('composition-editor').waitFor();
+    await phone.tapControls('composition');
+    await phone.getControl('composition-editor').waitFor();
   },
   async alternates(phone) {
     await pressKeys(phone, 'u');
     await phone.page.waitForTimeout(LONG_PRESS_MS);
   },
   async english(phone) {
-    await tapControls(phone, 'key-language');
+    await phone.tapControls('key-language');
     await phone.typeKeys('see you tomor');
   },
-  numbers: phone => tapControls(phone, 'key-numbers'),
-  numberPad: phone => tapControls(phone, 'key-numbers', 'key-numberPad'),
-  symbols: phone => tapControls(phone, 'key-numbers', 'key-symbols'),
-  settings: phone => tapControls(phone, 'pet'),
-  nineKeyIdle: phone => tapControls(phone, 'pet', 'scheme-t9'),
+  numbers: phone => phone.tapControls('key-numbers'),
+  numberPad: phone => phone.tapControls('key-numbers', 'key-numberPad'),
+  symbols: phone => phone.tapControls('key-numbers', 'key-symbols'),
+  settings: phone => phone.tapControls('pet'),
+  nineKeyIdle: phone => phone.tapControls('pet', 'scheme-t9'),
   async nineKey(phone) {
-    await tapControls(phone, 'pet', 'scheme-t9');
+    await phone.tapControls('pet', 'scheme-t9');
     await phone.typeKeys('64426');
   },
   async wubiLookup(phone) {
-    await tapControls(phone, 'pet', 'scheme-wubi86');
+    await phone.tapControls('pet', 'scheme-wubi86');
     await phone.typeKeys('zganga');
   },
   async chord(phone) {
-    await tapControls(phone, 'pet', 'scheme-chord');
+    await phone.tapControls('pet', 'scheme-chord');
     await pressKeys(phone, 'd', 'k');
   },
-  emoji: phone => tapControls(phone, 'shortcut-emoji'),
-  statistics: phone => tapControls(phone, 'pet', 'setting-statistics'),
-  oneHanded: phone => tapControls(phone, 'pet', 'setting-oneHanded'),
+  emoji: phone => phone.tapControls('shortcut-emoji'),
+  statistics: phone => phone.tapControls('pet', 'setting-statistics'),
+  oneHanded: phone => phone.tapControls('pet', 'setting-oneHanded'),
 };
 
 const SCENES_WITH_HELD_KEYS = ['keyPreview', 'swipe', 'alternates', 'chord'];
 
 const RARE_SCENES: Record<string, Scene> = {
-  hint: phone => tapControls(phone, 'key-numbers'),
+  hint: phone => phone.tapControls('key-numbers'),
   recentSymbolsEmpty: phone =>
-    tapControls(phone, 'key-numbers', 'key-symbols', 'symbol-category-recent'),
+    phone.tapControls('key-numbers', 'key-symbols', 'symbol-category-recent'),
   async nineKeyCandidates(phone) {
     await SCENES.nineKey(phone);
-    await tapControls(phone, 'candidates-expand');
+    await phone.tapControls('candidates-expand');
   },
   async longComposition(phone) {
     await phone.typeKeys(
@@ -99,18 +98,18 @@ const RARE_SCENES: Record<string, Scene> = {
   },
   async forget(phone) {
     await typeLearnedWord(phone);
-    await phone.hold(phone.keyboard.getByTestId('candidate-0'), LONG_PRESS_MS);
+    await phone.hold(phone.getControl('candidate-0'), LONG_PRESS_MS);
   },
   async learnedCandidates(phone) {
     await typeLearnedWord(phone);
-    await tapControls(phone, 'candidates-expand');
+    await phone.tapControls('candidates-expand');
   },
   async learnedWords(phone) {
     await RARE_SCENES.learnedCandidates(phone);
-    await tapControls(phone, 'candidates-forget');
+    await phone.tapControls('candidates-forget');
   },
   async capsLock(phone) {
-    await tapControls(phone, 'key-language');
+    await phone.tapControls('key-language');
     const shift = await phone.getCenter(phone.getKey('shift'));
     await Promise.all(
       [0, 1].flatMap(() => [
@@ -132,7 +131,7 @@ const RARE_SCENES: Record<string, Scene> = {
     });
     await phone.focusField('chat');
   },
-  hapticsExplanation: phone => tapControls(phone, 'pet', 'setting-haptics'),
+  hapticsExplanation: phone => phone.tapControls('pet', 'setting-haptics'),
   async failedScheme(phone) {
     await phone.setControls({ hasFullAccess: true });
     await phone.writeStorage((storage, scheme) => {
@@ -140,7 +139,7 @@ const RARE_SCENES: Record<string, Scene> = {
       storage.settings.updateSettings({ currentSchemeId: scheme.id });
     }, SCHEME_WITHOUT_DICTIONARY);
     await phone.focusField('chat');
-    await phone.keyboard.getByTestId('keyboard-notice').waitFor();
+    await phone.getControl('keyboard-notice').waitFor();
   },
 };
 
@@ -152,7 +151,7 @@ const SIZES: Record<string, OpenOptions> = {
 
 async function typeLearnedWord(phone: Phone) {
   await phone.typeKeys('shijian');
-  await tapControls(phone, 'candidate-2');
+  await phone.tapControls('candidate-2');
   await phone.typeKeys('shijian');
 }
 

@@ -186,7 +186,7 @@ test('the statistics panel in each theme', async ({ phone }) => {
       theme,
     );
     await openStatisticsPanel(phone);
-    await phone.keyboard.getByTestId('statistics-panel').waitFor();
+    await phone.getControl('statistics-panel').waitFor();
     await phone.saveScreenshot(
       `storedData/panel-theme.${theme}`,
       phone.keyboard,

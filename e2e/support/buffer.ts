@@ -50,18 +50,8 @@ export async function openPreparedPhone(
     : phone.focusField('chat'));
 }
 
-export function getControl(phone: Phone, testId: string) {
-  return phone.keyboard.getByTestId(testId);
-}
-
-export async function tapControls(phone: Phone, ...testIds: string[]) {
-  for (const testId of testIds) {
-    await phone.tap(getControl(phone, testId));
-  }
-}
-
 export function getBlocks(phone: Phone) {
-  return getControl(phone, 'buffer-block');
+  return phone.getControl('buffer-block');
 }
 
 /** Compares the accessibility labels, in which a result starts with `Result: `. */
@@ -77,8 +67,8 @@ export async function expectBlocks(phone: Phone, labels: string[]) {
 
 /** Leaves `你好，` `谢谢，` `再见` in the open Buffer. */
 export async function draftThreeBlocks(phone: Phone) {
-  await tapControls(phone, 'buffer-toggle');
-  await getControl(phone, 'buffer-panel').waitFor();
+  await phone.tapControls('buffer-toggle');
+  await phone.getControl('buffer-panel').waitFor();
   await phone.typeKeys('nihao ,xiexie ,zaijian \n');
   await expectBlocks(phone, ['你好，', '谢谢，', '再见']);
 }
@@ -86,7 +76,7 @@ export async function draftThreeBlocks(phone: Phone) {
 /** Imports `text` into the open Buffer through the chat field, which is left empty. */
 export async function importText(phone: Phone, text: string) {
   await phone.getField('chat').fill(text);
-  await tapControls(phone, 'buffer-tool-importField');
-  await getControl(phone, 'buffer-status').waitFor();
+  await phone.tapControls('buffer-tool-importField');
+  await phone.getControl('buffer-status').waitFor();
   await phone.getField('chat').fill('');
 }

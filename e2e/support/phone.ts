@@ -92,8 +92,12 @@ export class Phone {
     return this.page.getByTestId('keyboard-window');
   }
 
+  getControl(testId: string) {
+    return this.keyboard.getByTestId(testId);
+  }
+
   getKey(keyId: string) {
-    return this.keyboard.getByTestId(`key-${keyId}`);
+    return this.getControl(`key-${keyId}`);
   }
 
   getField(name: FieldName) {
@@ -131,6 +135,12 @@ export class Phone {
   async typeKeys(keys: string) {
     for (const key of keys) {
       await this.tap(this.getKey(KEY_IDS[key] ?? key));
+    }
+  }
+
+  async tapControls(...testIds: string[]) {
+    for (const testId of testIds) {
+      await this.tap(this.getControl(testId));
     }
   }
 

@@ -108,5 +108,5 @@ export async function openStatisticsPanel(phone: Phone) {
     }),
   );
   await phone.focusField('chat');
-  await phone.tap(phone.keyboard.getByTestId('shortcut-statistics'));
+  await phone.tapControls('shortcut-statistics');
 }
