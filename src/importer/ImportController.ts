@@ -35,7 +35,7 @@ export class ImportController {
   readonly state: ReadableStore<ImportState> = this.store;
   private task: ImportTask | null = null;
   private resolveChoice: ((ids: readonly string[]) => void) | null = null;
-  /** A clean-up would take a running import's files for strays, so the two take turns. */
+  /** Serializes imports and clean-ups, since a clean-up removes the files of a running import. */
   private queue: Promise<void> = Promise.resolve();
 
   constructor(

@@ -29,7 +29,7 @@ export interface PhraseSource extends EntrySource {
 }
 
 /** The built-in lexicon, spelled without tones or with the tone digits 1 to 5. */
-export type StandInDictionary = 'pinyin' | 'tonalPinyin';
+export type FallbackDictionary = 'pinyin' | 'tonalPinyin';
 
 export interface TableRanking {
   /** Rime's `single_char_filter`. */
@@ -42,7 +42,7 @@ export interface TableRanking {
 export interface SchemePlan {
   name: string;
   engineKind: ImportDetails['engineKind'];
-  dictionary: DictionarySource | StandInDictionary;
+  dictionary: DictionarySource | FallbackDictionary;
   phraseSources: readonly PhraseSource[];
   algebra: readonly AlgebraRule[];
   /** `alphabet` and `initials` are upper bounds: a key that no code uses is dropped. */

@@ -3,14 +3,14 @@ import type { FileSystem } from '../services/FileSystem';
 import { ImportError } from './ImportError';
 import type { ImportTask } from './ImportTask';
 
-/** Also the longest line. */
+/** Also the maximum length of a line, which must fit one chunk. */
 const CHUNK_BYTE_COUNT = 64 * 1024;
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const BYTE_ORDER_MARK = /^\ufeff/;
 
 /** The length of the whole lines in `bytes`. A final carriage return may be the first half of CRLF, so it is excluded. */
-function measureWholeLines(bytes: Uint8Array): number {
+function countCompleteLineBytes(bytes: Uint8Array): number {
   return (
     Math.max(
       bytes.lastIndexOf(LINE_FEED),
@@ -19,7 +19,7 @@ function measureWholeLines(bytes: Uint8Array): number {
   );
 }
 
-/** UTF-16 and UTF-32 may be well-formed as UTF-8, with a NUL beside every line end. A stray NUL spoils only its line. */
+/** UTF-16 and UTF-32 may be well-formed as UTF-8, with a NUL beside every line end. An isolated NUL invalidates only its line. */
 function hasWideCodeUnits(lines: readonly string[]): boolean {
   return lines.filter(line => line.includes('\0')).length > lines.length / 2;
 }
@@ -50,13 +50,13 @@ export class TextFile {
     }
   }
 
-  /** Reads whole chunks from the start, until `isEnough` accepts the lines so far or the file ends. */
+  /** Reads whole chunks from the start, until `shouldStop` returns true or the file ends. */
   async readLeadingLines(
-    isEnough: (lines: readonly string[], byteCount: number) => boolean,
+    shouldStop: (lines: readonly string[], byteCount: number) => boolean,
   ): Promise<string[]> {
     let lines: string[] = [];
     let offset = 0;
-    while (offset < this.size && !isEnough(lines, offset)) {
+    while (offset < this.size && !shouldStop(lines, offset)) {
       const chunk = await this.readChunk(offset, lines.length);
       lines = lines.concat(chunk.lines);
       offset += chunk.byteCount;
@@ -71,7 +71,9 @@ export class TextFile {
       CHUNK_BYTE_COUNT,
     );
     const isLastChunk = offset + bytes.length >= this.size;
-    const byteCount = isLastChunk ? bytes.length : measureWholeLines(bytes);
+    const byteCount = isLastChunk
+      ? bytes.length
+      : countCompleteLineBytes(bytes);
     if (byteCount === 0) {
       throw new ImportError('lineTooLong', this.name, {
         lineNumber: precedingLineCount + 1,

@@ -1,7 +1,7 @@
 import { splitGraphemes } from '../text/graphemes';
 import { MAX_SCHEME_NAME_LENGTH } from './limits';
 
-/** Appends " (2)", " (3)"… until the name differs from `takenNames` . */
+/** Appends " (2)", " (3)"… until the name differs from `takenNames`. */
 export function getUniqueName(
   name: string,
   takenNames: readonly string[],

@@ -190,7 +190,7 @@ test('a shared dictionary is freed with its last scheme', async () => {
   expect(phone.listImportFiles()).toEqual([]);
 });
 
-test('deleting a scheme during an import does not take the import’s files for strays', async () => {
+test('deleting a scheme during an import keeps the import’s files', async () => {
   const phone = await createFixture('words.txt', LONG_TEXT);
   const { schemes } = await phone.importBytes('old.txt', 'nh\t你好');
   const unsubscribe = phone.onState(({ percent }) => {

@@ -2,7 +2,7 @@ import { SEPARATOR_KEY } from '../InputEngine';
 import type { Rewrite } from './rewriteRules';
 
 /** One character a key; the last key takes the rest, since a format may change the length. */
-function divideAmongKeys(text: string, keyCount: number): string[] {
+function splitIntoKeyLabels(text: string, keyCount: number): string[] {
   const characters = Array.from(text);
   return Array.from({ length: keyCount }, (_, index) =>
     characters
@@ -27,7 +27,7 @@ export function formatKeyLabels(
     } else if (hasSpace || isLastKey) {
       const syllable = keys.slice(labels.length, index + 1);
       labels.push(
-        ...divideAmongKeys(formatSyllable(syllable), syllable.length),
+        ...splitIntoKeyLabels(formatSyllable(syllable), syllable.length),
       );
       labels[index] += hasSpace ? ' ' : '';
     }

@@ -74,8 +74,8 @@ function addEntry(
   }
 }
 
-/** Judges by whether the known words in a sample have the readings of the built-in lexicon. */
-function* hasOtherReadings(
+/** True when most known words in a sample lack the readings of the built-in lexicon. */
+function* hasNonMandarinReadings(
   database: EntryDatabase,
   words: BuiltinWords,
 ): Steps<boolean> {
@@ -83,7 +83,7 @@ function* hasOtherReadings(
     SAMPLE_RUN_LENGTH,
     Math.ceil(database.entryCount / SAMPLE_RUN_COUNT),
   );
-  let balance = 0;
+  let mismatchMargin = 0;
   for (let start = 0; start < database.entryCount; start += stride) {
     for (const { code, text } of database.readEntries(
       start,
@@ -91,13 +91,13 @@ function* hasOtherReadings(
     )) {
       const readings = words.findReadings(text);
       if (readings.length > 0) {
-        balance +=
+        mismatchMargin +=
           findReading(words.lexicon, readings, code) === NOT_FOUND ? 1 : -1;
       }
     }
     yield;
   }
-  return balance > 0;
+  return mismatchMargin > 0;
 }
 
 /**
@@ -112,13 +112,14 @@ export async function addPhoneticEntries(
 ): Promise<void> {
   const { lexicon } = words;
   const { totalWeight } = database;
-  const keepsOwnFrequencies =
-    totalWeight > 0 && (await task.runSteps(hasOtherReadings(database, words)));
-  const mayBeKnown = await task.runSteps(createTextFilter(lexicon));
+  const usesDictionaryWeights =
+    totalWeight > 0 &&
+    (await task.runSteps(hasNonMandarinReadings(database, words)));
+  const mayBeInLexicon = await task.runSteps(createTextFilter(lexicon));
   const modelEntries: ModelEntry[] = [];
   const maxWeightsByReading = new Float64Array(lexicon.entryCount);
 
-  function getOwnCost({ weight }: DictEntry): number {
+  function getWeightCost({ weight }: DictEntry): number {
     return totalWeight === 0
       ? MAX_WORD_COST
       : getShareCost(weight, totalWeight, MAX_WORD_COST);
@@ -135,19 +136,21 @@ export async function addPhoneticEntries(
           );
   }
 
-  /** A known word waits until the weights of all its variants have been seen. */
+  /** Defers a known word, whose cost depends on the weights of all its variants. */
   function addOrDeferEntry(entry: DictEntry): void {
     const text = words.convertToSimplified(entry.text);
-    const readings = mayBeKnown(text) ? lexicon.findEntriesByText(text) : [];
+    const readings = mayBeInLexicon(text)
+      ? lexicon.findEntriesByText(text)
+      : [];
     const wordId =
       readings.length === 0 ? undefined : lexicon.getWordId(readings[0]);
-    if (keepsOwnFrequencies) {
-      addEntry(writer, entry, getOwnCost(entry), wordId);
+    if (usesDictionaryWeights) {
+      addEntry(writer, entry, getWeightCost(entry), wordId);
     } else if (wordId === undefined) {
       addEntry(
         writer,
         entry,
-        Math.max(getOwnCost(entry), MIN_UNKNOWN_WORD_COST),
+        Math.max(getWeightCost(entry), MIN_UNKNOWN_WORD_COST),
       );
     } else {
       const readingIndex = findReading(lexicon, readings, entry.code);

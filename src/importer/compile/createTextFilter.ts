@@ -4,7 +4,7 @@ import { forEachIndex, type Steps } from '../../lexicon/steps';
 const HASH_BIT_COUNT = 22;
 const HASH_MULTIPLIER = 0x9e3779b1;
 
-function hashOutline(
+function hashTextEnds(
   firstUnit: number,
   lastUnit: number,
   length: number,
@@ -30,7 +30,7 @@ export function* createTextFilter(
   yield* forEachIndex(lexicon.entryCount, index => {
     const start = textStarts[index];
     const end = textStarts[index + 1];
-    const hash = hashOutline(
+    const hash = hashTextEnds(
       textCharacters[start],
       textCharacters[end - 1],
       end - start,
@@ -38,7 +38,7 @@ export function* createTextFilter(
     bits[hash >>> 3] |= 1 << (hash & 7);
   });
   return text => {
-    const hash = hashOutline(
+    const hash = hashTextEnds(
       text.charCodeAt(0),
       text.charCodeAt(text.length - 1),
       text.length,

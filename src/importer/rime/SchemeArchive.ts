@@ -7,14 +7,11 @@ import {
   MAX_YAML_LENGTH,
 } from '../limits';
 import { TextFile } from '../TextFile';
+import { ArchivePathIndex } from './ArchivePathIndex';
 import {
-  compareByDepth,
   getFileName,
-  getPathPattern,
   isMetadataPath,
-  isMisreadPath,
   isOutsideArchive,
-  isSameOrMisreadPath,
   normalizePath,
 } from './archivePaths';
 import type { ConfigNode } from './config/ConfigNode';
@@ -41,12 +38,8 @@ function validateEntries(entries: readonly ArchiveEntry[]): void {
 
 /** A validated ZIP file. An entry is extracted only when it is opened, so scripts and images never reach the disk. */
 export class SchemeArchive {
-  /** The files, shallowest first. */
-  readonly paths: readonly string[];
+  readonly pathIndex: ArchivePathIndex;
   private readonly entries: ReadonlyMap<string, ArchiveEntry>;
-  private readonly pathsByPattern = new Map<string, string[]>();
-  /** The path that each inexactly matched entry stands for, so that one entry never stands for two. */
-  private readonly pathAliases = new Map<string, string>();
   private readonly files = new Map<string, TextFile>();
   private readonly configs = new Map<string, ConfigNode>();
   private extractionCount = 0;
@@ -62,13 +55,7 @@ export class SchemeArchive {
         .map(entry => [normalizePath(entry.path), entry] as const)
         .filter(([path, entry]) => !entry.isDirectory && !isMetadataPath(path)),
     );
-    this.paths = [...this.entries.keys()].sort(compareByDepth);
-    for (const path of this.paths) {
-      const pattern = getPathPattern(path);
-      const paths = this.pathsByPattern.get(pattern) ?? [];
-      paths.push(path);
-      this.pathsByPattern.set(pattern, paths);
-    }
+    this.pathIndex = new ArchivePathIndex(this.entries.keys());
   }
 
   static async open(
@@ -83,49 +70,6 @@ export class SchemeArchive {
       });
     validateEntries(entries);
     return new SchemeArchive(services, archivePath, outputDirectory, entries);
-  }
-
-  /** Finds `name` in `directory` only. */
-  findLocalPath(directory: string, name: string): string | null {
-    const path = directory + normalizePath(name);
-    if (this.entries.has(path)) {
-      return path;
-    }
-    // The phone may read a Chinese entry name in another character set, so that it differs from the name in the YAML.
-    const similarPaths = (
-      this.pathsByPattern.get(getPathPattern(path)) ?? []
-    ).filter(similarPath => isSameOrMisreadPath(similarPath, path));
-    const [entryPath] = similarPaths;
-    const alias = path.toLowerCase();
-    if (
-      similarPaths.length !== 1 ||
-      (this.pathAliases.get(entryPath) ?? alias) !== alias
-    ) {
-      return null;
-    }
-    this.pathAliases.set(entryPath, alias);
-    return entryPath;
-  }
-
-  /** Finds `name` in `directory`, or else in any other, since an archive may hold several packages side by side. */
-  findPath(directory: string, name: string): string | null {
-    return (
-      this.findLocalPath(directory, name) ??
-      this.paths.find(path => path === name || path.endsWith(`/${name}`)) ??
-      null
-    );
-  }
-
-  /** The failure for a required file `name` that `findPath` did not find. */
-  createMissingFileError(name: string): ImportError {
-    const pattern = getPathPattern(getFileName(name));
-    const hasMisreadMatch = this.paths
-      .map(getFileName)
-      .some(each => isMisreadPath(each) && getPathPattern(each) === pattern);
-    return new ImportError(
-      hasMisreadMatch ? 'misreadFileName' : 'missingFile',
-      name,
-    );
   }
 
   getSize(path: string): number {

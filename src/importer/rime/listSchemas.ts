@@ -34,8 +34,8 @@ function resolveFile(
     const name = `${id}.yaml`;
     // A `.custom.yaml` in another directory is a template that the user has not applied.
     const path = id.endsWith('.custom')
-      ? archive.findLocalPath(directory, name)
-      : archive.findPath(directory, name);
+      ? archive.pathIndex.findLocalPath(directory, name)
+      : archive.pathIndex.findPath(directory, name);
     return path === null ? undefined : archive.readConfig(path);
   });
 }
@@ -43,7 +43,7 @@ function resolveFile(
 /** The shallowest copy of each schema, by id. */
 function findSchemaDirectories(archive: SchemeArchive): Map<string, string> {
   const directories = new Map<string, string>();
-  for (const path of archive.paths.filter(each =>
+  for (const path of archive.pathIndex.paths.filter(each =>
     each.endsWith(SCHEMA_SUFFIX),
   )) {
     const id = getFileName(path).slice(0, -SCHEMA_SUFFIX.length);
@@ -62,7 +62,7 @@ async function readSchemaList(
 ) {
   // The user's own list may lie above the directory of the schemas.
   const directory =
-    archive.paths
+    archive.pathIndex.paths
       .filter(path => getFileName(path) === 'default.custom.yaml')
       .map(getDirectory)
       .find(each => mainDirectory.startsWith(each)) ?? mainDirectory;
@@ -104,7 +104,7 @@ export async function listSchemas(
   const directories = findSchemaDirectories(archive);
   const [mainDirectory] = directories.values();
   if (mainDirectory === undefined) {
-    const zipPath = archive.paths.find(path => /\.zip$/i.test(path));
+    const zipPath = archive.pathIndex.paths.find(path => /\.zip$/i.test(path));
     throw zipPath === undefined
       ? new ImportError('noSchema')
       : new ImportError('nestedArchive', getFileName(zipPath));

@@ -35,9 +35,9 @@ async function openTables(
   for (const rootPath of rootPaths) {
     const { header } = await openTable(rootPath);
     for (const name of getStrings(header, 'import_tables')) {
-      const path = archive.findPath(directory, `${name}.dict.yaml`);
+      const path = archive.pathIndex.findPath(directory, `${name}.dict.yaml`);
       if (path === null) {
-        throw archive.createMissingFileError(`${name}.dict.yaml`);
+        throw archive.pathIndex.createMissingFileError(`${name}.dict.yaml`);
       }
       await openTable(path);
     }
@@ -58,7 +58,7 @@ function createDictionarySource(
     (getBoolean(header, 'use_preset_vocabulary') ? DEFAULT_VOCABULARY : null);
   const vocabularyPath =
     vocabularyName &&
-    archive.findPath(schema.directory, `${vocabularyName}.txt`);
+    archive.pathIndex.findPath(schema.directory, `${vocabularyName}.txt`);
   let byteCount = tables.reduce((sum, { file }) => sum + file.size, 0);
   if (vocabularyPath) {
     byteCount += archive.getSize(vocabularyPath);

@@ -4,7 +4,7 @@ import { SEPARATOR_KEY } from '../../engine/InputEngine';
 import { DEFAULT_TABLE_OPTIONS } from '../../engine/table/TableOptions';
 import { getImportFailure } from '../ImportError';
 import type { Omission } from '../ImportResult';
-import type { SchemePlan, StandInDictionary } from '../SchemePlan';
+import type { SchemePlan, FallbackDictionary } from '../SchemePlan';
 import { parseRules } from './algebra/parseRules';
 import { translateWholePattern } from './algebra/translatePattern';
 import {
@@ -26,11 +26,11 @@ export interface Schema extends Omit<
   /** The directory in which its file names are looked up. */
   directory: string;
   /** The paths of the dictionary and of its packs. */
-  dictionary: readonly string[] | StandInDictionary;
+  dictionary: readonly string[] | FallbackDictionary;
   phraseFiles: readonly { path: string; isLeading: boolean }[];
 }
 
-const STOCK_DICTIONARIES = new Map<string, StandInDictionary>([
+const STOCK_DICTIONARIES = new Map<string, FallbackDictionary>([
   ['luna_pinyin', 'pinyin'],
   ['pinyin_simp', 'pinyin'],
   ['terra_pinyin', 'tonalPinyin'],
@@ -65,7 +65,7 @@ function removeKeys(keys: string, removedKeys: string): string {
     .join('');
 }
 
-function readOptions(
+function readSchemaOptions(
   root: ConfigNode,
   { section, engineKind, hasReverseLookup }: Components,
   omissions: Omission[],
@@ -112,18 +112,18 @@ function findDictionary(
   omissions: Omission[],
 ): Schema['dictionary'] {
   const name = getString(root, `${section}/dictionary`);
-  const path = archive.findPath(directory, `${name}.dict.yaml`);
-  const standIn = STOCK_DICTIONARIES.get(name);
+  const path = archive.pathIndex.findPath(directory, `${name}.dict.yaml`);
+  const fallback = STOCK_DICTIONARIES.get(name);
   if (path === null) {
-    if (standIn === undefined || engineKind === 'table') {
-      throw archive.createMissingFileError(`${name}.dict.yaml`);
+    if (fallback === undefined || engineKind === 'table') {
+      throw archive.pathIndex.createMissingFileError(`${name}.dict.yaml`);
     }
     omissions.push({ kind: 'stockDictionary', name });
-    return standIn;
+    return fallback;
   }
   const paths = [path];
   for (const pack of getStrings(root, `${section}/packs`)) {
-    const packPath = archive.findPath(directory, `${pack}.dict.yaml`);
+    const packPath = archive.pathIndex.findPath(directory, `${pack}.dict.yaml`);
     if (packPath === null) {
       omissions.push({ kind: 'missingReference', name: `${pack}.dict.yaml` });
     } else {
@@ -143,12 +143,12 @@ export function readSchema(
     ({ name }) => !UNUSED_PRESET.test(name),
   );
   const hasEngine = getStrings(root, 'engine/translators').length > 0;
-  const essentialReference = references.find(
+  const requiredReference = references.find(
     ({ name, affectsSpelling }) =>
       !hasEngine || (affectsSpelling && name !== PINYIN_PRESET),
   );
-  if (essentialReference !== undefined) {
-    throw archive.createMissingFileError(essentialReference.name);
+  if (requiredReference !== undefined) {
+    throw archive.pathIndex.createMissingFileError(requiredReference.name);
   }
   const components = readComponents(root);
   const omissions: Omission[] = [
@@ -168,11 +168,11 @@ export function readSchema(
     dictionary: findDictionary(archive, directory, root, components, omissions),
     // Schemas name phrase files that the user may or may not have written.
     phraseFiles: components.phraseFiles.flatMap(({ name, isLeading }) => {
-      const path = archive.findLocalPath(directory, name);
+      const path = archive.pathIndex.findLocalPath(directory, name);
       return path === null ? [] : [{ path, isLeading }];
     }),
     algebra: parseRules(getStrings(root, 'speller/algebra')),
-    options: readOptions(root, components, omissions),
+    options: readSchemaOptions(root, components, omissions),
     autoCommitUnique: getBoolean(root, 'speller/auto_select'),
     ranking: components.ranking,
     omissions,

@@ -104,7 +104,7 @@ test.each(['^(.*)(ng?)?$', '(zh|ch|zi)+', '([a-z]{2})+', '[(+)*]+'])(
 test.each([
   ['count', Array.from('abcdefghijklmnopqrst', key => `derive/$/${key}/`)],
   ['length', Array(20).fill('xform/.+/$0$0/')],
-])('refuses algebra that explodes in %s', (_, rules) => {
+])('refuses algebra that exceeds the limit in %s', (_, rules) => {
   expect(getFailureCode('a', rules)).toBe('algebraTooLarge');
 });
 

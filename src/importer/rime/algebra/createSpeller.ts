@@ -22,14 +22,17 @@ type Speller = (code: string) => Steps<Spellings>;
 /** Rule applications between two pauses. */
 const STEP_SIZE = 200;
 
-function isWorse(kind: SpellingKind, other: SpellingKind): boolean {
+function hasLowerPriority(kind: SpellingKind, other: SpellingKind): boolean {
   return SPELLING_KINDS.indexOf(kind) > SPELLING_KINDS.indexOf(other);
 }
 
-/** Of two routes to the same keys, the better kind counts. An erased spelling has no keys. */
+/** When two rules give the same keys, the kind of higher priority is kept. An erased spelling has no keys. */
 function addSpelling(spellings: Spellings, keys: string, kind: SpellingKind) {
-  const knownKind = spellings.get(keys);
-  if (keys !== '' && (knownKind === undefined || isWorse(knownKind, kind))) {
+  const existingKind = spellings.get(keys);
+  if (
+    keys !== '' &&
+    (existingKind === undefined || hasLowerPriority(existingKind, kind))
+  ) {
     spellings.set(keys, kind);
   }
   if (
@@ -40,7 +43,7 @@ function addSpelling(spellings: Spellings, keys: string, kind: SpellingKind) {
   }
 }
 
-/** Applies `rules` in order to one syllable or table code at a time, and throws when their output explodes. */
+/** Applies `rules` in order to one syllable or table code at a time, and throws when their output exceeds the spelling limits. */
 export function createSpeller(rules: readonly AlgebraRule[]): Speller {
   const operations = rules.map(({ rewrite, derivedKind }) => ({
     rewriteKeys: compileRewrite(rewrite),
@@ -67,7 +70,7 @@ export function createSpeller(rules: readonly AlgebraRule[]): Speller {
         addSpelling(
           spellings,
           newKeys,
-          isWorse(kind, newKind) ? kind : newKind,
+          hasLowerPriority(kind, newKind) ? kind : newKind,
         );
       }
       applicationCount += spellings.size + 1;

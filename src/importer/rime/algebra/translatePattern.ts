@@ -2,7 +2,7 @@ import { RegExpParser, type AST } from '@eslint-community/regexpp';
 import { ImportError } from '../../ImportError';
 import { MAX_RULE_LENGTH } from '../../limits';
 
-/** The ways in which a pattern may try to match at one position.  It allows three unbounded quantifiers in a row. */
+/** The ways in which a pattern may try to match at one position. It allows three unbounded quantifiers in a row. */
 const MAX_PATH_COUNT = 100_000;
 /** What an unbounded quantifier multiplies the paths by: about the length of a long code. */
 const UNBOUNDED_REPEAT_COUNT = 20;
@@ -65,9 +65,9 @@ function areExclusive(alternatives: readonly AST.Alternative[]): boolean {
 }
 
 /** Estimates the backtracking of `node`. Repeating a part that can match in several ways is exponential. */
-function countPaths(node: AST.Pattern | AST.Element): number {
+function countBacktrackingPaths(node: AST.Pattern | AST.Element): number {
   if (node.type === 'Quantifier') {
-    const elementPathCount = countPaths(node.element);
+    const elementPathCount = countBacktrackingPaths(node.element);
     if (node.max > 1 && elementPathCount > 1) {
       return Infinity;
     }
@@ -81,7 +81,10 @@ function countPaths(node: AST.Pattern | AST.Element): number {
     return 1;
   }
   const pathCounts = node.alternatives.map(({ elements }) =>
-    elements.reduce((product, element) => product * countPaths(element), 1),
+    elements.reduce(
+      (product, element) => product * countBacktrackingPaths(element),
+      1,
+    ),
   );
   return areExclusive(node.alternatives)
     ? Math.max(...pathCounts)
@@ -102,7 +105,7 @@ export function translatePattern(pattern: string, rule = pattern): string {
     throw new ImportError('invalidRule', rule);
   }
   const source = translateSyntax(pattern);
-  if (countPaths(parsePattern(source, rule)) > MAX_PATH_COUNT) {
+  if (countBacktrackingPaths(parsePattern(source, rule)) > MAX_PATH_COUNT) {
     throw new ImportError('unsafePattern', rule);
   }
   return source;

@@ -47,7 +47,7 @@ export class ConfigEditor {
         match?.[2] === '+' ||
         (isMerge && match === null && (value === null || isMap(value)));
       const keys = isMerge && path !== '' ? [path] : splitPath(path);
-      this.countWork(keys.length > MAX_CONFIG_DEPTH ? Infinity : 1);
+      this.addEditCount(keys.length > MAX_CONFIG_DEPTH ? Infinity : 1);
       result = this.updatePath(result, keys, node =>
         combines ? this.combineNodes(node, value) : value,
       );
@@ -103,10 +103,10 @@ export class ConfigEditor {
   }
 
   private countCopies(childCount: number): void {
-    this.countWork(childCount / COPIED_CHILDREN_PER_EDIT);
+    this.addEditCount(childCount / COPIED_CHILDREN_PER_EDIT);
   }
 
-  private countWork(editCount: number): void {
+  private addEditCount(editCount: number): void {
     this.editCount += editCount;
     if (this.editCount > MAX_CONFIG_NODE_COUNT) {
       throw new ImportError('configTooComplex', this.fileName);

@@ -114,9 +114,9 @@ class ConfigResolver {
     if (node === null || typeof node === 'string') {
       return node;
     }
-    const knownResult = this.resolvedNodes.get(node);
-    if (knownResult !== undefined) {
-      return knownResult;
+    const cachedResult = this.resolvedNodes.get(node);
+    if (cachedResult !== undefined) {
+      return cachedResult;
     }
     const fileName = `${parent.fileId}.yaml`;
     if (this.pendingNodes.has(node)) {

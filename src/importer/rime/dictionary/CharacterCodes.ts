@@ -26,19 +26,19 @@ export class CharacterCodes {
     }
   }
 
-  /** The character's stems when it has any, or else its usual codes. */
+  /** The character's stems when it has any, or else its frequent codes. */
   getCodes(character: string): readonly string[] {
     let codes = this.codes.get(character);
     if (codes === undefined) {
       codes = [
-        ...(this.stems.get(character) ?? this.listUsualCodes(character)),
+        ...(this.stems.get(character) ?? this.listFrequentCodes(character)),
       ].filter(code => !this.isExcluded(code));
       this.codes.set(character, codes);
     }
     return codes;
   }
 
-  private listUsualCodes(character: string): string[] {
+  private listFrequentCodes(character: string): string[] {
     const readings = [...(this.weights.get(character) ?? [])].map(
       ([code, weight]) => ({ code, weight: Math.max(0, weight) }),
     );

@@ -35,8 +35,8 @@ export class RimeTable {
   static async readHeader(file: TextFile): Promise<RimeTable> {
     const isHeaderEnd = (line: string) => HEADER_END.test(line);
     const lines = await file.readLeadingLines(
-      (linesSoFar, byteCount) =>
-        byteCount > MAX_YAML_LENGTH || linesSoFar.some(isHeaderEnd),
+      (leadingLines, byteCount) =>
+        byteCount > MAX_YAML_LENGTH || leadingLines.some(isHeaderEnd),
     );
     const endIndex = lines.findIndex(isHeaderEnd);
     const header = parseYaml(lines.slice(0, Math.max(0, endIndex)), file.name);

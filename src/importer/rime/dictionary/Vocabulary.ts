@@ -8,9 +8,9 @@ type VisitPhrase = (text: string, weight: number) => void;
 
 /** A list of word frequencies that supplies a dictionary's missing weights and further phrases. */
 export interface Vocabulary {
-  /** Returns 0 for an unknown text. The dictionary has `text`, so `forEachOtherPhrase` will not visit it. */
-  claimText(text: string): number;
-  forEachOtherPhrase(
+  /** Excludes `text`, which the dictionary has, from `forEachUnusedPhrase`. Returns its weight, or 0 when unknown. */
+  markTextUsed(text: string): number;
+  forEachUnusedPhrase(
     task: ImportTask,
     minWeight: number,
     visitPhrase: VisitPhrase,
@@ -22,7 +22,7 @@ export async function readVocabulary(
   file: TextFile,
 ): Promise<Vocabulary> {
   const weights = new Map<string, number>();
-  const claimedTexts = new Set<string>();
+  const usedTexts = new Set<string>();
   const table = new RimeTable(file, ['text', 'weight']);
   await table.forEachRow(task, ({ text, weight }) => {
     if (weights.set(text, parseFloat(weight) || 0).size > MAX_ENTRY_COUNT) {
@@ -30,17 +30,17 @@ export async function readVocabulary(
     }
   });
   return {
-    claimText(text) {
+    markTextUsed(text) {
       const weight = weights.get(text);
       if (weight !== undefined) {
-        claimedTexts.add(text);
+        usedTexts.add(text);
       }
       return weight ?? 0;
     },
-    forEachOtherPhrase: (phraseTask, minWeight, visitPhrase) =>
+    forEachUnusedPhrase: (phraseTask, minWeight, visitPhrase) =>
       table.forEachRow(phraseTask, ({ text }) => {
         const weight = weights.get(text) ?? 0;
-        if (text !== '' && weight >= minWeight && !claimedTexts.has(text)) {
+        if (text !== '' && weight >= minWeight && !usedTexts.has(text)) {
           visitPhrase(text, weight);
         }
       }),

@@ -42,7 +42,7 @@ export function createBuiltinVocabulary(words: BuiltinWords): Vocabulary {
   }
 
   return {
-    claimText(text) {
+    markTextUsed(text) {
       const [entryIndex] = words.findReadings(text);
       if (entryIndex === undefined) {
         return 0;
@@ -56,7 +56,7 @@ export function createBuiltinVocabulary(words: BuiltinWords): Vocabulary {
       visitedWordIds.add(lexicon.getWordId(entryIndex));
       return getWeight(lexicon.getWordId(entryIndex));
     },
-    forEachOtherPhrase: (task, minWeight, visitPhrase) =>
+    forEachUnusedPhrase: (task, minWeight, visitPhrase) =>
       task.forEachIndex(lexicon.entryCount, index => {
         const wordId = lexicon.getWordId(index);
         const weight = getWeight(wordId);

@@ -35,7 +35,7 @@ function readEncoderRules(header: ConfigNode): EncoderRule[] {
   });
 }
 
-function createJoiner(
+function createCodeJoiner(
   header: ConfigNode,
   joinsSyllables: boolean,
 ): PhraseEncoder {
@@ -81,7 +81,7 @@ export function createRowEncoder(
   const characterCodes = new CharacterCodes(code =>
     exclusions.some(exclusion => exclusion.test(code)),
   );
-  const joinCodes = createJoiner(header, joinsSyllables);
+  const joinCodes = createCodeJoiner(header, joinsSyllables);
 
   function encodeText(text: string): string[] {
     const choices: (readonly string[])[] = [];

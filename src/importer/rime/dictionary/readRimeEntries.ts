@@ -25,7 +25,7 @@ const ROW_SHARE_WITH_VOCABULARY = 0.4;
 const ENCODING_COST_FACTOR = 2;
 
 /** Syllables keep single spaces between them; a table code has none. */
-function normalizeCode(code: string, isPhonetic: boolean): string {
+function normalizeSpaces(code: string, isPhonetic: boolean): string {
   const extraSpace = isPhonetic ? '  ' : ' ';
   return code.includes(extraSpace)
     ? code.replace(/ +/g, isPhonetic ? ' ' : '')
@@ -50,7 +50,7 @@ function resolveWeight(
   { text, weight }: RimeRow,
   vocabulary: Vocabulary | null,
 ) {
-  const presetWeight = vocabulary?.claimText(text) ?? 0;
+  const presetWeight = vocabulary?.markTextUsed(text) ?? 0;
   if (weight === '') {
     return presetWeight;
   }
@@ -115,7 +115,7 @@ export async function readRimeEntries(
     const reason = findSkipReason(row);
     if (reason === null) {
       const { text, stem } = row;
-      const code = normalizeCode(row.code, isPhonetic);
+      const code = normalizeSpaces(row.code, isPhonetic);
       const weight = resolveWeight(row, vocabulary);
       characterCodes.addRow(text, code, weight, stem);
       addEntry({ code, text, weight });
@@ -141,7 +141,7 @@ export async function readRimeEntries(
   const maxLength = getNumber(header, 'max_phrase_length') || Infinity;
   const minWeight = getNumber(header, 'min_phrase_weight');
   if (maxLength > 1) {
-    await vocabulary?.forEachOtherPhrase(
+    await vocabulary?.forEachUnusedPhrase(
       task.createSubtask(rowShare, 1),
       minWeight,
       (text, weight) => {
