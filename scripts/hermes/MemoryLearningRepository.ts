@@ -4,17 +4,26 @@ import type {
   WordUse,
 } from '../../src/storage/repositories';
 
-/** Rows by a lookup key, in order of last use. */
+/** Rows by a lookup key and by last use. Like an index, it reads only the rows that a query returns. */
 class RowIndex<Row extends { count: number; lastUsed: number }> {
   private readonly groups = new Map<string, Row[]>();
-  private readonly rowsByUse = new Set<Row>();
+  /** One element a use, oldest first. */
+  private readonly uses: Row[] = [];
 
   findRows(key: string): Row[] {
     return this.groups.get(key) ?? [];
   }
 
-  listRecentRows(): Row[] {
-    return Array.from(this.rowsByUse).reverse();
+  listRecentRows(limit: number): Row[] {
+    const rows = new Set<Row>();
+    for (
+      let index = this.uses.length - 1;
+      index >= 0 && rows.size < limit;
+      index -= 1
+    ) {
+      rows.add(this.uses[index]);
+    }
+    return Array.from(rows);
   }
 
   recordUse(key: string, newRow: Row, isSameRow: (row: Row) => boolean): Row {
@@ -25,30 +34,26 @@ class RowIndex<Row extends { count: number; lastUsed: number }> {
     }
     row.count += 1;
     row.lastUsed = Date.now();
-    this.rowsByUse.delete(row);
-    this.rowsByUse.add(row);
+    this.uses.push(row);
     return row;
   }
 }
 
 /** Stands in for SQLite, which the Hermes VM cannot load. The storage benchmark times the real queries. */
 export class MemoryLearningRepository implements LearningRepository {
-  private readonly words = new RowIndex<LearnedWord>();
+  private readonly wordsByCodeSpace = new Map<string, RowIndex<LearnedWord>>();
   private readonly associations = new RowIndex<LearnedAssociation>();
 
   listRecentWords(codeSpace: string, limit: number): LearnedWord[] {
-    return this.words
-      .listRecentRows()
-      .filter(word => word.codeSpace === codeSpace)
-      .slice(0, limit);
+    return this.getWords(codeSpace).listRecentRows(limit);
   }
 
   findWords(codeSpace: string, code: string): LearnedWord[] {
-    return this.words.findRows(`${codeSpace}\t${code}`);
+    return this.getWords(codeSpace).findRows(code);
   }
 
   listRecentAssociations(limit: number): LearnedAssociation[] {
-    return this.associations.listRecentRows().slice(0, limit);
+    return this.associations.listRecentRows(limit);
   }
 
   findAssociations(previous: string, limit: number): LearnedAssociation[] {
@@ -69,8 +74,8 @@ export class MemoryLearningRepository implements LearningRepository {
       lastUsed: 0,
       lastSelected: 0,
     };
-    const word = this.words.recordUse(
-      `${codeSpace}\t${code}`,
+    const word = this.getWords(codeSpace).recordUse(
+      code,
       newWord,
       row => row.text === text,
     );
@@ -91,5 +96,12 @@ export class MemoryLearningRepository implements LearningRepository {
     throw new Error(
       `forgetWord: no benchmark forgets a word, got text ${text}`,
     );
+  }
+
+  private getWords(codeSpace: string): RowIndex<LearnedWord> {
+    const words =
+      this.wordsByCodeSpace.get(codeSpace) ?? new RowIndex<LearnedWord>();
+    this.wordsByCodeSpace.set(codeSpace, words);
+    return words;
   }
 }
