@@ -1,4 +1,4 @@
-import type { AddEntry } from '../DictEntry';
+import type { AddEntry, DictEntry } from '../DictEntry';
 import { ImportError } from '../ImportError';
 import type { ImportTask } from '../ImportTask';
 import { MAX_MALFORMED_PERCENT } from '../limits';
@@ -20,11 +20,15 @@ function parseLine(readRow: RowFormat, line: string): ParsedLine['result'] {
   if (typeof row === 'string') {
     return row;
   }
-  const results = row.map(parseEntry);
-  return (
-    results.find(result => typeof result === 'string') ??
-    results.filter(result => typeof result !== 'string')
-  );
+  const entries: DictEntry[] = [];
+  for (const rawEntry of row) {
+    const entry = parseEntry(rawEntry);
+    if (typeof entry === 'string') {
+      return entry;
+    }
+    entries.push(entry);
+  }
+  return entries;
 }
 
 /** Streams the entries of a text dictionary, and throws when there are none or too many lines are malformed. */
