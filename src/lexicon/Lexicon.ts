@@ -71,7 +71,8 @@ export class Lexicon {
   getCode(entryIndex: number): string {
     const { nodeChildStarts, nodeEntryStarts, nodeEntryCounts, nodeSymbols } =
       this.sections;
-    const symbols: number[] = [];
+    const { syllables } = this;
+    let code = '';
     let node = ROOT_NODE;
     while (entryIndex >= nodeEntryStarts[node] + nodeEntryCounts[node]) {
       const childStart = nodeChildStarts[node];
@@ -84,11 +85,14 @@ export class Lexicon {
       node =
         findLowerBound(nodeEntryStarts, childStart, childEnd, entryIndex + 1) -
         1;
-      symbols.push(nodeSymbols[node]);
+      const symbol = nodeSymbols[node];
+      if (syllables.length === 0) {
+        code += String.fromCharCode(symbol);
+      } else {
+        code += (code === '' ? '' : SYLLABLE_SEPARATOR) + syllables[symbol];
+      }
     }
-    return this.syllables.length === 0
-      ? String.fromCharCode(...symbols)
-      : symbols.map(id => this.syllables[id]).join(SYLLABLE_SEPARATOR);
+    return code;
   }
 
   findSyllableId(syllable: string): number {
@@ -111,7 +115,11 @@ export class Lexicon {
   findNode(code: string): number {
     let node = ROOT_NODE;
     if (this.syllables.length === 0 || code === '') {
-      for (let index = 0; index < code.length && node !== NOT_FOUND; index++) {
+      for (
+        let index = 0, count = code.length;
+        index < count && node !== NOT_FOUND;
+        index++
+      ) {
         node = this.findChild(node, code.charCodeAt(index));
       }
       return node;

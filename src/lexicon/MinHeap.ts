@@ -22,15 +22,13 @@ export class MinHeap<Item> {
     const { items, compare } = this;
     const first = items[0];
     const last = items.pop();
-    if (last === undefined || items.length === 0) {
+    const count = items.length;
+    if (last === undefined || count === 0) {
       return last;
     }
     let index = 0;
-    for (let child = 1; child < items.length; child = index * 2 + 1) {
-      if (
-        child + 1 < items.length &&
-        compare(items[child + 1], items[child]) < 0
-      ) {
+    for (let child = 1; child < count; child = index * 2 + 1) {
+      if (child + 1 < count && compare(items[child + 1], items[child]) < 0) {
         child++;
       }
       if (compare(last, items[child]) <= 0) {

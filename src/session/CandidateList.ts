@@ -8,17 +8,23 @@ export class CandidateList {
   constructor(private readonly source: Iterator<Candidate>) {}
 
   loadItems(itemCount: number): void {
-    const items = [...this.items];
-    while (this.hasMore && items.length < itemCount) {
-      const result = this.source.next();
+    const { source } = this;
+    const newItems: Candidate[] = [];
+    for (
+      let count = this.items.length;
+      this.hasMore && count < itemCount;
+      count++
+    ) {
+      const result = source.next();
       if (result.done) {
         this.hasMore = false;
       } else {
-        items.push(result.value);
+        newItems.push(result.value);
       }
     }
-    if (items.length > this.items.length) {
-      this.items = items;
+    if (newItems.length > 0) {
+      this.items =
+        this.items.length === 0 ? newItems : this.items.concat(newItems);
     }
   }
 }

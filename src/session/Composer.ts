@@ -7,6 +7,7 @@ import {
   type Selection,
   type TouchOffset,
 } from '../engine/InputEngine';
+import { joinWordTexts } from '../engine/mixed/joinWordTexts';
 import { CandidateList } from './CandidateList';
 import { KeySequence } from './KeySequence';
 import { EMPTY_COMPOSITION, type CompositionState } from './sessionState';
@@ -43,9 +44,7 @@ export class Composer {
   }
 
   getKeysBeforeCaret(): string {
-    return this.sequence
-      .getRemainingKeys()
-      .slice(0, this.sequence.getCaretIndex());
+    return this.sequence.getKeysBeforeCaret();
   }
 
   acceptsKey(key: string): boolean {
@@ -167,8 +166,7 @@ export class Composer {
     return {
       selectedText: this.sequence
         .getSelections()
-        .map(selection => selection.candidate.text)
-        .join(''),
+        .reduce((text, { candidate }) => text + candidate.text, ''),
       keyLabels: result.keyLabels,
       caretIndex: this.sequence.getCaretIndex(),
       candidateKind: 'conversion',
@@ -234,17 +232,17 @@ export class Composer {
       this.clearKeys();
       return;
     }
-    const selectedWords = this.sequence
-      .getSelections()
-      .flatMap(selection => selection.candidate.words);
     const result = this.engine.decode({
       keys,
       selectedKeys: this.sequence.getSelectedKeys(),
       touchOffsets: this.sequence.getRemainingTouchOffsets(),
       lockedSpellings: this.sequence.getLockedSpellings(),
-      context:
-        this.output.getContext() +
-        selectedWords.map(word => word.text).join(''),
+      context: this.sequence
+        .getSelections()
+        .reduce(
+          (text, { candidate }) => text + joinWordTexts(candidate.words),
+          this.output.getContext(),
+        ),
     });
     const candidates = new CandidateList(result.candidates);
     candidates.loadItems(FIRST_PAGE_SIZE);

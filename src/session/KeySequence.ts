@@ -21,8 +21,12 @@ type Step = (SelectionStep | LockStep) & { keyCount: number };
 /** The keys of one composition, with the partial selections and locked spellings that cover its start. */
 export class KeySequence {
   private keys = '';
-  private touchOffsets: (TouchOffset | null)[] = [];
-  private steps: Step[] = [];
+  private touchOffsets: readonly (TouchOffset | null)[] = [];
+  private steps: readonly Step[] = [];
+  /** Derived from `steps` when they change, because every key reads them several times. */
+  private selections: readonly Selection[] = [];
+  private consumedKeyCount = 0;
+  private activeLocks: readonly LockStep[] = [];
   /** Measured from the end, so that a selection does not move the caret. */
   private keyCountAfterCaret = 0;
 
@@ -30,33 +34,40 @@ export class KeySequence {
     return this.keys.length;
   }
 
-  getSelections(): Selection[] {
-    return this.steps.flatMap(step =>
-      step.kind === 'selection' ? [step.selection] : [],
-    );
+  getSelections(): readonly Selection[] {
+    return this.selections;
   }
 
   getSelectedKeys(): string {
-    return this.keys.slice(0, this.getConsumedKeyCount());
+    return this.keys.slice(0, this.consumedKeyCount);
+  }
+
+  getKeysBeforeCaret(): string {
+    return this.keys.slice(
+      this.consumedKeyCount,
+      this.keys.length - this.keyCountAfterCaret,
+    );
   }
 
   getRemainingKeys(): string {
-    return this.keys.slice(this.getConsumedKeyCount());
+    return this.keys.slice(this.consumedKeyCount);
   }
 
-  getRemainingTouchOffsets(): (TouchOffset | null)[] {
-    return this.touchOffsets.slice(this.getConsumedKeyCount());
+  getRemainingTouchOffsets(): readonly (TouchOffset | null)[] {
+    return this.consumedKeyCount === 0
+      ? this.touchOffsets
+      : this.touchOffsets.slice(this.consumedKeyCount);
   }
 
   getLockedSpellings(): string[] {
-    return this.getActiveLocks().map(lock => lock.spelling);
+    return this.activeLocks.map(lock => lock.spelling);
   }
 
   /** An index into the remaining keys. */
   getCaretIndex(): number {
     return Math.max(
       0,
-      this.getRemainingKeys().length - this.keyCountAfterCaret,
+      this.keys.length - this.consumedKeyCount - this.keyCountAfterCaret,
     );
   }
 
@@ -68,8 +79,15 @@ export class KeySequence {
 
   insertKey(key: string, touchOffset: TouchOffset | null): void {
     const index = this.keys.length - this.keyCountAfterCaret;
-    this.keys = this.keys.slice(0, index) + key + this.keys.slice(index);
-    this.touchOffsets.splice(index, 0, touchOffset);
+    const { keys, touchOffsets } = this;
+    this.keys = keys.slice(0, index) + key + keys.slice(index);
+    // In Hermes `concat` copies an array several times faster than `slice` does.
+    this.touchOffsets =
+      index === keys.length
+        ? touchOffsets.concat(touchOffset)
+        : touchOffsets
+            .slice(0, index)
+            .concat(touchOffset, touchOffsets.slice(index));
     this.removeLocksFrom(index);
   }
 
@@ -81,38 +99,46 @@ export class KeySequence {
       lastStep !== undefined &&
       this.keys.length <= lastStep.keyCount;
     if (isStepLast || this.getCaretIndex() === 0) {
-      this.steps.pop();
+      this.setSteps(this.steps.slice(0, -1));
       return;
     }
     const index = this.keys.length - this.keyCountAfterCaret - 1;
     this.keys = this.keys.slice(0, index) + this.keys.slice(index + 1);
-    this.touchOffsets.splice(index, 1);
+    this.touchOffsets = this.touchOffsets.filter(
+      (_, keyIndex) => keyIndex !== index,
+    );
     this.removeLocksFrom(index);
   }
 
   addSelection(selection: Selection): void {
-    this.steps.push({
-      kind: 'selection',
-      selection,
-      keyCount: this.keys.length,
-    });
+    this.setSteps([
+      ...this.steps,
+      {
+        kind: 'selection',
+        selection,
+        keyCount: this.keys.length,
+      },
+    ]);
     this.keyCountAfterCaret = 0;
   }
 
   lockSpelling(spelling: string): void {
-    const lastLock = this.getActiveLocks().at(-1);
+    const lastLock = this.activeLocks.at(-1);
     let startIndex = lastLock
       ? lastLock.startIndex + lastLock.spelling.length
-      : this.getConsumedKeyCount();
+      : this.consumedKeyCount;
     while (this.keys[startIndex] === SEPARATOR_KEY) {
       startIndex += 1;
     }
-    this.steps.push({
-      kind: 'lock',
-      spelling,
-      startIndex,
-      keyCount: this.keys.length,
-    });
+    this.setSteps([
+      ...this.steps,
+      {
+        kind: 'lock',
+        spelling,
+        startIndex,
+        keyCount: this.keys.length,
+      },
+    ]);
   }
 
   /** Keeps only the last `keyCount` keys, without selections or locks. */
@@ -120,30 +146,36 @@ export class KeySequence {
     const startIndex = this.keys.length - keyCount;
     this.keys = this.keys.slice(startIndex);
     this.touchOffsets = this.touchOffsets.slice(startIndex);
-    this.steps = [];
+    this.setSteps([]);
     this.keyCountAfterCaret = 0;
   }
 
-  private getConsumedKeyCount(): number {
-    return this.steps.reduce(
-      (sum, step) =>
-        sum + (step.kind === 'selection' ? step.selection.keys.length : 0),
+  private setSteps(steps: readonly Step[]): void {
+    this.steps = steps;
+    this.selections = steps.flatMap(step =>
+      step.kind === 'selection' ? [step.selection] : [],
+    );
+    this.consumedKeyCount = this.selections.reduce(
+      (sum, selection) => sum + selection.keys.length,
       0,
     );
-  }
-
-  private getActiveLocks(): LockStep[] {
-    const consumedKeyCount = this.getConsumedKeyCount();
-    return this.steps.flatMap(step =>
-      step.kind === 'lock' && step.startIndex >= consumedKeyCount ? [step] : [],
+    this.activeLocks = steps.flatMap(step =>
+      step.kind === 'lock' && step.startIndex >= this.consumedKeyCount
+        ? [step]
+        : [],
     );
   }
 
   private removeLocksFrom(editedIndex: number): void {
-    this.steps = this.steps.filter(
-      step =>
-        step.kind !== 'lock' ||
-        step.startIndex + step.spelling.length <= editedIndex,
+    if (this.steps.length === 0) {
+      return;
+    }
+    this.setSteps(
+      this.steps.filter(
+        step =>
+          step.kind !== 'lock' ||
+          step.startIndex + step.spelling.length <= editedIndex,
+      ),
     );
   }
 }

@@ -95,7 +95,9 @@ export abstract class SessionLifecycle {
   }
 
   setShift(shift: ShiftState): void {
-    this.mode.setState({ shift });
+    if (shift !== this.mode.getState().shift) {
+      this.mode.setState({ shift });
+    }
   }
 
   protected get typing(): TypingMode {
@@ -103,7 +105,8 @@ export abstract class SessionLifecycle {
   }
 
   protected get composer(): Composer | null {
-    return this.typing instanceof ChineseTyping ? this.typing.composer : null;
+    const { typing } = this.current;
+    return typing instanceof ChineseTyping ? typing.composer : null;
   }
 
   protected runAfterCommit(action: () => void): void {

@@ -1,3 +1,4 @@
+import { NOT_FOUND } from '../../lexicon/format';
 import type { IndexRange, Lexicon } from '../../lexicon/Lexicon';
 import type { LexiconCatalog } from '../../lexicon/LexiconCatalog';
 import {
@@ -91,7 +92,10 @@ export class EmojiIndex {
   }
 
   private listEmoji(code: string, limit?: number): string[] {
-    return this.readEmoji(this.lexicon.findEntries(code), limit);
+    const node = this.lexicon.findNode(code);
+    return node === NOT_FOUND
+      ? []
+      : this.readEmoji(this.lexicon.getNodeEntries(node), limit);
   }
 
   private readEmoji({ start, end }: IndexRange, limit = Infinity): string[] {

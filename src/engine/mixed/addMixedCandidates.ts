@@ -5,8 +5,11 @@ import {
   createLiteralCandidate,
   createPhraseCandidate,
   prependCandidates,
+  readCandidates,
   readNext,
+  restoreCandidates,
 } from './candidateSequences';
+import { joinWordTexts } from './joinWordTexts';
 import { isPinyinPrefix } from './pinyinSpellings';
 import { transformDecoding } from './overrideEngine';
 import type { UserPhraseIndex } from './UserPhraseIndex';
@@ -31,14 +34,14 @@ export interface MixedSources {
   minFullPinyinLength: number;
 }
 
-/** One emoji for one of the best conversions, unless `keys` only abbreviate it. */
+/** One emoji for one of `conversions`, unless `keys` only abbreviate it. */
 function findEmoji(
   emoji: EmojiIndex,
   conversions: readonly Candidate[],
   keys: string,
 ): string[] {
-  for (const { words, keyCount } of conversions.slice(0, EMOJI_SOURCE_COUNT)) {
-    const text = words.map(word => word.text).join('');
+  for (const { words, keyCount } of conversions) {
+    const text = joinWordTexts(words);
     const isSpelledOut =
       keyCount === keys.length &&
       keyCount >= text.length * MIN_KEYS_PER_SYLLABLE;
@@ -94,7 +97,15 @@ export function addMixedCandidates(
 ): InputEngine {
   return transformDecoding(
     engine,
-    ({ candidates: source, keyLabels }, keys) => {
+    ({ candidates: decoded, keyLabels }, keys) => {
+      const bestConversions = readCandidates(decoded, EMOJI_SOURCE_COUNT);
+      const source = restoreCandidates(bestConversions, decoded);
+      const phrases = sources.phrases?.findTexts(keys) ?? [];
+      const emoji = findEmoji(sources.emoji, bestConversions, keys);
+      const english = findEnglishWord(sources, keys);
+      if (phrases.length === 0 && emoji.length === 0 && english === null) {
+        return { candidates: source };
+      }
       const conversions: Candidate[] = [];
       let next = readNext(source);
       while (
@@ -105,9 +116,6 @@ export function addMixedCandidates(
         conversions.push(next);
         next = readNext(source);
       }
-      const phrases = sources.phrases?.findTexts(keys) ?? [];
-      const emoji = findEmoji(sources.emoji, conversions, keys);
-      const english = findEnglishWord(sources, keys);
       // A conversion that the user has chosen for these keys stays first.
       const englishIndex = Math.max(
         english?.index ?? Infinity,

@@ -42,6 +42,21 @@ export function readCandidates(
   return candidates;
 }
 
+/** Puts back the `leading` candidates that were read from `source`. No text can repeat, so none is compared. */
+export function restoreCandidates(
+  leading: readonly Candidate[],
+  source: Iterator<Candidate>,
+): Iterator<Candidate> {
+  const leadingCount = leading.length;
+  let index = 0;
+  return {
+    next: () =>
+      index < leadingCount
+        ? { done: false, value: leading[index++] }
+        : source.next(),
+  };
+}
+
 export function prependCandidates(
   leading: readonly Candidate[],
   source: Iterator<Candidate>,

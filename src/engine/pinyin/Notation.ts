@@ -9,6 +9,8 @@ import type { SyllableSet } from './graph/SpellingTrie';
 
 /** How the first candidate reads the keys. Keys after its last syllable could not be read. */
 export interface Reading {
+  /** One element a key. In Hermes `concat` copies it several times faster than `split` builds it. */
+  keyCharacters: readonly string[];
   /** The number of keys up to the end of each syllable. */
   syllableEnds: readonly number[];
   words: readonly Word[];
@@ -39,34 +41,45 @@ export function separateSyllables(
   keys: string,
   { syllableEnds }: Reading,
 ): string[] {
+  const keyCount = keys.length;
   for (const end of syllableEnds) {
-    if (end < keys.length && keys[end] !== SEPARATOR_KEY) {
+    if (end < keyCount && keys[end] !== SEPARATOR_KEY) {
       labels[end - 1] += ' ';
     }
   }
   return labels;
 }
 
+/** Calls `visitSyllable` with each syllable of `reading` and the range of its keys. */
+export function forEachSyllable(
+  keys: string,
+  { syllableEnds, words }: Reading,
+  visitSyllable: (syllable: string, start: number, end: number) => void,
+): void {
+  let codes = '';
+  for (const { code } of words) {
+    codes += code + SYLLABLE_SEPARATOR;
+  }
+  const syllables = codes.split(SYLLABLE_SEPARATOR);
+  let start = 0;
+  for (let index = 0, count = syllableEnds.length; index < count; index++) {
+    const end = syllableEnds[index];
+    visitSyllable(syllables[index], skipSeparators(keys, start), end);
+    start = end;
+  }
+}
+
 /** Returns one label a key: those of `labelSyllable` for the keys of each syllable, and otherwise the key. */
 export function labelSyllables(
   keys: string,
-  { syllableEnds, words }: Reading,
+  reading: Reading,
   labelSyllable: (syllable: string, keys: string) => ArrayLike<string>,
 ): string[] {
-  const labels = keys.split('');
-  const syllables = words
-    .map(word => word.code)
-    .join(SYLLABLE_SEPARATOR)
-    .split(SYLLABLE_SEPARATOR);
-  let start = 0;
-  syllableEnds.forEach((end, index) => {
-    start = skipSeparators(keys, start);
-    const syllableLabels = labelSyllable(
-      syllables[index],
-      keys.slice(start, end),
-    );
-    for (let offset = 0; start < end; offset++, start++) {
-      labels[start] = syllableLabels[offset];
+  const labels = reading.keyCharacters.concat();
+  forEachSyllable(keys, reading, (syllable, start, end) => {
+    const syllableLabels = labelSyllable(syllable, keys.slice(start, end));
+    for (let index = start; index < end; index++) {
+      labels[index] = syllableLabels[index - start];
     }
   });
   return labels;
@@ -75,7 +88,7 @@ export function labelSyllables(
 /** Shows the keys as they were typed. */
 export const PLAIN_NOTATION: Notation = {
   describeInput: ({ keys }, reading) => ({
-    keyLabels: separateSyllables(keys.split(''), keys, reading),
+    keyLabels: separateSyllables(reading.keyCharacters.concat(), keys, reading),
     rawText: keys,
     spellingChoices: [],
   }),

@@ -13,10 +13,9 @@ import { CandidateIterator } from './candidates/CandidateIterator';
 import { PathRanking } from './candidates/PathRanking';
 import { listSyllableEnds } from './candidates/paths';
 import { WordReader } from './candidates/WordReader';
-import type { KeyPress } from './graph/graphTypes';
+import type { SpellingLock } from './graph/graphTypes';
 import { SpellingTrie } from './graph/SpellingTrie';
 import { LanguageModel } from './LanguageModel';
-import { buildInitialsColumn } from './lattice/buildInitialsColumn';
 import { EntryScorer } from './lattice/EntryScorer';
 import { Lattice } from './lattice/Lattice';
 import type { Column, SearchResources } from './lattice/latticeTypes';
@@ -86,7 +85,7 @@ export class PhoneticEngine implements InputEngine {
     const canStart =
       keys !== '' ||
       LETTER_PATTERN.test(key) ||
-      this.trie.getRoot().getChildren().has(key);
+      this.trie.getRoot().getChildren().has(key.charCodeAt(0));
     return canStart && this.trie.hasKey(key);
   }
 
@@ -97,8 +96,17 @@ export class PhoneticEngine implements InputEngine {
   decode(input: DecodeInput): DecodeResult {
     const { resources, lattice } = this;
     const { learnedWords } = resources;
-    lattice.setInput(this.listPresses(input), input.context);
-    const { endColumns, keyCount } = this.findEnd(input.keys);
+    const { keys, touchOffsets } = input;
+    // The lattice keeps the offsets until the next call, so it gets a copy.
+    lattice.setInput(
+      {
+        keys,
+        touchOffsets: touchOffsets.concat(),
+        locks: this.listLocks(input),
+      },
+      input.context,
+    );
+    const { endColumns, keyCount } = this.findEnd(keys);
     const ranking = new PathRanking(
       resources,
       lattice,
@@ -116,6 +124,7 @@ export class PhoneticEngine implements InputEngine {
     const { keyLabels, rawText, spellingChoices } = this.notation.describeInput(
       input,
       {
+        keyCharacters: lattice.graph.keys,
         syllableEnds:
           paths.length > 1 ? listSyllableEnds(paths[0]) : ranking.syllableEnds,
         words: paths[0]?.words ?? [],
@@ -155,14 +164,7 @@ export class PhoneticEngine implements InputEngine {
         resources.profile.searchesInitials &&
         !lattice.startsWithExactWord(keyCount)
       ) {
-        endColumns.push(
-          buildInitialsColumn(
-            resources,
-            lattice.getColumn(0),
-            keys.slice(0, keyCount),
-            this.trie.getRoot(),
-          ),
-        );
+        endColumns.push(lattice.buildInitialsColumn(keys.slice(0, keyCount)));
       }
       if (endColumns.some(({ states }) => states.length > 0)) {
         return { endColumns, keyCount };
@@ -171,16 +173,14 @@ export class PhoneticEngine implements InputEngine {
     return { endColumns: [], keyCount: 0 };
   }
 
-  private listPresses({
+  private listLocks({
     keys,
-    touchOffsets,
     lockedSpellings,
-  }: DecodeInput): KeyPress[] {
-    const presses = keys.split('').map((key, index): KeyPress => ({
-      key,
-      touchOffset: touchOffsets[index] ?? null,
-      lock: null,
-    }));
+  }: DecodeInput): SpellingLock[] | null {
+    if (lockedSpellings.length === 0) {
+      return null;
+    }
+    const locks: SpellingLock[] = [];
     let start = 0;
     for (const spelling of lockedSpellings) {
       start = skipSeparators(keys, start);
@@ -189,11 +189,10 @@ export class PhoneticEngine implements InputEngine {
         start,
         syllables: this.notation.findLockedSyllables?.(spelling) ?? [],
       };
-      for (const press of presses.slice(start, start + spelling.length)) {
-        press.lock = lock;
+      for (const end = start + spelling.length; start < end; start++) {
+        locks[start] = lock;
       }
-      start += spelling.length;
     }
-    return presses;
+    return locks;
   }
 }

@@ -8,15 +8,19 @@ import { VECTOR_LENGTH, VECTOR_SCALE } from './modelFormat';
 const COST_PER_NAT = COST_PER_DECADE / Math.LN10;
 const COST_PER_PRODUCT_UNIT = -COST_PER_NAT / VECTOR_SCALE ** 2;
 
-function viewSigned({ buffer, byteOffset, length }: UintArray): Int8Array {
-  return new Int8Array(buffer, byteOffset, length);
+/** Four components are read at once, because in Hermes a typed array read costs much more than two shifts. */
+const COMPONENTS_PER_ELEMENT = Int32Array.BYTES_PER_ELEMENT;
+const ELEMENTS_PER_VECTOR = VECTOR_LENGTH / COMPONENTS_PER_ELEMENT;
+
+function viewPacked({ buffer, byteOffset, length }: UintArray): Int32Array {
+  return new Int32Array(buffer, byteOffset, length / COMPONENTS_PER_ELEMENT);
 }
 
 /** Estimates how well two words go together when the n-grams do not say. */
 export class WordVectors {
   private readonly vectorIndexes: UintArray;
-  private readonly historyVectors: Int8Array;
-  private readonly followingVectors: Int8Array;
+  private readonly historyVectors: Int32Array;
+  private readonly followingVectors: Int32Array;
 
   constructor({
     wordVectorIndexes,
@@ -24,31 +28,26 @@ export class WordVectors {
     followingVectors,
   }: Sections) {
     this.vectorIndexes = wordVectorIndexes;
-    this.historyVectors = viewSigned(historyVectors);
-    this.followingVectors = viewSigned(followingVectors);
+    this.historyVectors = viewPacked(historyVectors);
+    this.followingVectors = viewPacked(followingVectors);
   }
 
   /** The pointwise mutual information of the two words as a cost: negative when they attract each other. */
   getAffinityCost(previousWordId: number, wordId: number): number {
-    const {
-      vectorIndexes,
-      historyVectors: left,
-      followingVectors: right,
-    } = this;
-    let leftIndex = vectorIndexes[previousWordId] * VECTOR_LENGTH;
-    let rightIndex = vectorIndexes[wordId] * VECTOR_LENGTH;
+    const { vectorIndexes, historyVectors, followingVectors } = this;
+    let leftIndex = vectorIndexes[previousWordId] * ELEMENTS_PER_VECTOR;
+    let rightIndex = vectorIndexes[wordId] * ELEMENTS_PER_VECTOR;
+    const leftEnd = leftIndex + ELEMENTS_PER_VECTOR;
     let product = 0;
-    // Unrolled, because in Hermes the loop's own instructions cost as much as a multiplication.
-    for (
-      const end = leftIndex + VECTOR_LENGTH;
-      leftIndex < end;
-      leftIndex += 4, rightIndex += 4
-    ) {
+    while (leftIndex < leftEnd) {
+      const left = historyVectors[leftIndex++];
+      const right = followingVectors[rightIndex++];
+      // Each pair of shifts extracts one signed byte.
       product +=
-        left[leftIndex] * right[rightIndex] +
-        left[leftIndex + 1] * right[rightIndex + 1] +
-        left[leftIndex + 2] * right[rightIndex + 2] +
-        left[leftIndex + 3] * right[rightIndex + 3];
+        (left >> 24) * (right >> 24) +
+        ((left << 8) >> 24) * ((right << 8) >> 24) +
+        ((left << 16) >> 24) * ((right << 16) >> 24) +
+        ((left << 24) >> 24) * ((right << 24) >> 24);
     }
     return product * COST_PER_PRODUCT_UNIT;
   }

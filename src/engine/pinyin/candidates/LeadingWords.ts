@@ -28,11 +28,8 @@ interface QueueItem {
   entryEnd: number;
 }
 
-export function hasLeadingWords({
-  leadingMatches,
-  leadingArcs,
-}: Column): boolean {
-  return leadingMatches.length > 0 || leadingArcs.length > 0;
+function compareCosts(left: QueueItem, right: QueueItem): number {
+  return left.cost - right.cost;
 }
 
 /** The words that the keys up to one column spell, best first. They are ranked on demand and kept for later keys. */
@@ -42,9 +39,7 @@ export class LeadingWords {
   /** The length of the best word; 0 when there is none. */
   readonly syllableCount: number;
   private readonly paths: Path[] = [];
-  private readonly queue = new MinHeap<QueueItem>(
-    (left, right) => left.cost - right.cost,
-  );
+  private readonly queue = new MinHeap<QueueItem>(compareCosts);
   private readonly lexicon: Lexicon;
   private readonly contextCost: number;
 
@@ -54,12 +49,15 @@ export class LeadingWords {
     private readonly reader: WordReader,
   ) {
     this.lexicon = lexicon;
-    const matches = leadingMatches.concat(leadingArcs.map(arc => arc.match));
-    this.minPenalty = matches.reduce(
-      (penalty, match) => Math.min(penalty, match.penalty),
-      Infinity,
-    );
-    const [history] = matches[0].states;
+    let minPenalty = Infinity;
+    for (const { penalty } of leadingMatches) {
+      minPenalty = Math.min(minPenalty, penalty);
+    }
+    for (const { match } of leadingArcs) {
+      minPenalty = Math.min(minPenalty, match.penalty);
+    }
+    this.minPenalty = minPenalty;
+    const history = (leadingMatches[0] ?? leadingArcs[0].match).states[0];
     // The start of a clause says little about a word that is typed by itself, so it then ranks by frequency alone.
     const hasContext = history.wordId >= FIRST_WORD_ID;
     const contextArcs = hasContext
@@ -93,8 +91,9 @@ export class LeadingWords {
 
   /** Returns the word at `rank`, or null past the last one. A word may occur twice. */
   getPath(rank: number): Path | null {
-    const { paths, queue, lexicon } = this;
+    const { paths } = this;
     while (paths.length <= rank) {
+      const { queue, lexicon } = this;
       const item = queue.pop();
       if (item === undefined) {
         return null;

@@ -53,8 +53,9 @@ export class PathList {
         this.reader.readWord(arc),
         nextCost,
       );
+      const { text } = path;
       let index = paths.length - 1;
-      while (index >= 0 && paths[index].text !== path.text) {
+      while (index >= 0 && paths[index].text !== text) {
         index--;
       }
       if (index < 0) {

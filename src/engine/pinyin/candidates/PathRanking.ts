@@ -1,10 +1,11 @@
 import type { Lattice } from '../lattice/Lattice';
 import {
   countSyllables,
+  hasLeadingWords,
   type Column,
   type SearchResources,
 } from '../lattice/latticeTypes';
-import { LeadingWords, hasLeadingWords } from './LeadingWords';
+import { LeadingWords } from './LeadingWords';
 import { PathList } from './PathList';
 import { listSyllableEnds, sumPenalties, type Path } from './paths';
 import type { WordReader } from './WordReader';
@@ -31,6 +32,8 @@ const DEAD_END_PENALTY = 80;
 interface WordCursor {
   words: LeadingWords;
   rank: number;
+  /** The word at `rank`. */
+  path: Path | null;
   keyCount: number;
   /** Added to the words' costs to compare them with those of other columns. */
   offset: number;
@@ -53,7 +56,7 @@ export class PathRanking {
   readonly bestPath: Path | null;
   readonly syllableEnds: readonly number[];
   private readonly sentences: PathList;
-  private readonly cursors: WordCursor[];
+  private readonly cursors: WordCursor[] = [];
   private sentenceRank = 0;
   private maxSentenceCost = Infinity;
   private hasPartialWords = false;
@@ -71,10 +74,12 @@ export class PathRanking {
       MAX_SENTENCE_MARGIN,
     );
     this.sentences = new PathList(reader);
-    endColumns.forEach(column => this.addSentences(column, margin));
-    this.cursors = endColumns
-      .filter(hasLeadingWords)
-      .map(column => this.createCursor(column, keyCount, LONE_WORD_COST));
+    for (const column of endColumns) {
+      this.addSentences(column, margin);
+      if (hasLeadingWords(column)) {
+        this.cursors.push(this.createCursor(column, keyCount, LONE_WORD_COST));
+      }
+    }
     const cheapestPath = this.takeWholePath(Infinity);
     this.bestPath =
       cheapestPath &&
@@ -120,28 +125,30 @@ export class PathRanking {
     this.sentenceRank = 0;
     this.cursors.forEach(cursor => {
       cursor.rank = 0;
+      cursor.path = cursor.words.getPath(0);
     });
     return typedPath;
   }
 
   private addSentences({ states }: Column, margin: number): void {
+    const { model } = this.resources;
     const maxEndCost = this.keyCount * MAX_END_COST_PER_KEY;
+    let maxCost = this.maxSentenceCost;
     for (
-      let index = 0;
-      index < states.length && states[index].cost < this.maxSentenceCost;
+      let index = 0, count = states.length;
+      index < count && states[index].cost < maxCost;
       index++
     ) {
       const state = states[index];
-      const endCost = Math.min(
-        this.resources.model.getBoundaryCost(state),
-        maxEndCost,
-      );
-      this.maxSentenceCost = Math.min(
-        this.maxSentenceCost,
-        state.cost + endCost + margin,
-      );
-      this.sentences.addArcs(state.arcs, endCost, this.maxSentenceCost);
+      // In Hermes a comparison costs a fraction of a call to `Math.min`.
+      const boundaryCost = model.getBoundaryCost(state);
+      const endCost = boundaryCost < maxEndCost ? boundaryCost : maxEndCost;
+      if (state.cost + endCost + margin < maxCost) {
+        maxCost = state.cost + endCost + margin;
+      }
+      this.sentences.addArcs(state.arcs, endCost, maxCost);
     }
+    this.maxSentenceCost = maxCost;
   }
 
   private takeWholePath(maxWordCost: number): Path | null {
@@ -165,7 +172,7 @@ export class PathRanking {
     let bestCursor: WordCursor | null = null;
     for (let index = 0, count = cursors.length; index < count; index++) {
       const cursor = cursors[index];
-      const path = cursor.words.getPath(cursor.rank);
+      const { path } = cursor;
       if (path !== null && path.cost + cursor.offset < maxCost) {
         maxCost = path.cost + cursor.offset;
         bestCursor = cursor;
@@ -175,7 +182,9 @@ export class PathRanking {
       return null;
     }
     this.keyCount = bestCursor.keyCount;
-    return bestCursor.words.getPath(bestCursor.rank++);
+    const { path, words } = bestCursor;
+    bestCursor.path = words.getPath(++bestCursor.rank);
+    return path;
   }
 
   /** A penalty that the best path pays too does not count against a word. */
@@ -185,7 +194,8 @@ export class PathRanking {
     for (const cursor of cursors) {
       cursor.offset = -Math.min(cursor.words.minPenalty, bestPenalty);
     }
-    for (let keyCount = 1; keyCount < this.keyCount; keyCount++) {
+    const endKeyCount = Math.min(this.keyCount, lattice.maxLeadingKeyCount + 1);
+    for (let keyCount = 1; keyCount < endKeyCount; keyCount++) {
       const column = lattice.getColumn(keyCount);
       if (!hasLeadingWords(column)) {
         continue;
@@ -211,11 +221,11 @@ export class PathRanking {
     keyCount: number,
     offset: number,
   ): WordCursor {
-    column.leadingWords ??= new LeadingWords(
+    const words = (column.leadingWords ??= new LeadingWords(
       column,
       this.resources,
       this.reader,
-    );
-    return { words: column.leadingWords, rank: 0, keyCount, offset };
+    ));
+    return { words, rank: 0, path: words.getPath(0), keyCount, offset };
   }
 }

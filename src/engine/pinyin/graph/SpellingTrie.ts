@@ -33,7 +33,7 @@ export class SpellingNode {
   /** The syllables that these keys spell, by kind. */
   readonly groups: readonly SyllableGroup[];
   readonly isAbbreviation: boolean;
-  private children: Map<string, SpellingNode> | null = null;
+  private children: Map<number, SpellingNode> | null = null;
   private completions: SyllableSet | null = null;
   private nextKeyCompletions: SyllableSet | null = null;
 
@@ -55,14 +55,18 @@ export class SpellingNode {
     );
   }
 
-  getChildren(): ReadonlyMap<string, SpellingNode> {
+  /** By the key's code unit: Hermes hashes a string anew for each lookup. */
+  getChildren(): ReadonlyMap<number, SpellingNode> {
     if (this.children === null) {
       const { nodeChildStarts, nodeSymbols } = this.trie.table.sections;
       const end = nodeChildStarts[this.node + 1];
       this.children = new Map();
       for (let child = nodeChildStarts[this.node]; child < end; child++) {
         const key = String.fromCharCode(nodeSymbols[child]);
-        this.children.set(key, this.trie.createNode(child, this.keys + key));
+        this.children.set(
+          nodeSymbols[child],
+          this.trie.createNode(child, this.keys + key),
+        );
       }
     }
     return this.children;

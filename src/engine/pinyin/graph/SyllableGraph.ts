@@ -39,9 +39,9 @@ function isWholeSyllable({ node, penalty }: Cursor): boolean {
 function advanceCursor(
   cursors: Cursor[],
   { start, node, penalty }: Cursor,
-  key: string,
+  keyCode: number,
 ): void {
-  const child = node.getChildren().get(key);
+  const child = node.getChildren().get(keyCode);
   if (child !== undefined) {
     cursors.push({ start, node: child, penalty });
   }
@@ -52,7 +52,7 @@ export class SyllableGraph {
   readonly vertices: Vertex[] = [createVertex(0)];
   /** By key count: the index of the vertex after that many keys. */
   readonly vertexIndexes: number[] = [0];
-  private readonly keys: string[] = [];
+  readonly keys: string[] = [];
   private readonly edgeReader: EdgeReader;
 
   constructor(
@@ -155,15 +155,16 @@ export class SyllableGraph {
     press: KeyPress,
   ): void {
     const { key } = press;
-    const previousKey: string | undefined = this.keys[keyCount - 2];
+    const keyCode = key.charCodeAt(0);
+    const previousKey = keyCount > 1 ? this.keys[keyCount - 2] : undefined;
     for (const cursor of this.listCursors(keyCount - 1)) {
-      advanceCursor(cursors, cursor, key);
+      advanceCursor(cursors, cursor, keyCode);
       if (this.correctsTypos && cursor.penalty === 0) {
         addSubstitutions(cursors, cursor, press, isSuspect);
         const isInsideSyllable =
           cursor.start !== this.vertexIndexes[keyCount - 1];
         if (correctsKeySequence && (isSuspect || isInsideSyllable)) {
-          addOmissions(cursors, cursor, key);
+          addOmissions(cursors, cursor, keyCode);
         }
         if (correctsKeySequence && isInsideSyllable && key === previousKey) {
           addDoubling(cursors, cursor);
@@ -171,26 +172,34 @@ export class SyllableGraph {
       }
     }
     if (correctsKeySequence && canSwapKeys(previousKey, key)) {
-      this.addSwaps(cursors, keyCount, key, previousKey, isSuspect);
+      this.addSwaps(
+        cursors,
+        keyCount,
+        keyCode,
+        previousKey.charCodeAt(0),
+        isSuspect,
+      );
     }
   }
 
-  /** Reads `firstKey` before `secondKey`: within a syllable and, through a vertex of its own, across two. */
+  /** Reads `firstKeyCode` before `secondKeyCode`: within a syllable and, through a vertex of its own, across two. */
   private addSwaps(
     cursors: Cursor[],
     keyCount: number,
-    firstKey: string,
-    secondKey: string,
+    firstKeyCode: number,
+    secondKeyCode: number,
     crossesSyllables: boolean,
   ): void {
     const middle = createVertex(keyCount);
     middle.isInsideSwap = true;
     for (const cursor of this.listCursors(keyCount - 2)) {
       if (cursor.penalty === 0) {
-        addEarlyKey(middle.cursors, cursor, firstKey);
+        addEarlyKey(middle.cursors, cursor, firstKeyCode);
       }
     }
-    middle.cursors.forEach(cursor => advanceCursor(cursors, cursor, secondKey));
+    middle.cursors.forEach(cursor =>
+      advanceCursor(cursors, cursor, secondKeyCode),
+    );
     if (crossesSyllables) {
       middle.edges = this.edgeReader.readEdges(middle, keyCount - 1);
       if (middle.edges.length > 0) {
@@ -198,7 +207,7 @@ export class SyllableGraph {
         advanceCursor(
           cursors,
           { start, node: this.trie.getRoot(), penalty: NOMINAL_PENALTY },
-          secondKey,
+          secondKeyCode,
         );
       }
     }

@@ -24,7 +24,7 @@ export function addSubstitutions(
   const children = node.getChildren();
   const neighbors = getNeighbors(press.key);
   for (let index = 0, count = neighbors.length; index < count; index++) {
-    const child = children.get(neighbors[index].key);
+    const child = children.get(neighbors[index].keyCode);
     if (child !== undefined) {
       const penalty = getSubstitutionPenalty(
         neighbors[index],
@@ -37,14 +37,14 @@ export function addSubstitutions(
   }
 }
 
-/** A key was left out before `key`. */
+/** A key was left out before the one with `keyCode`. */
 export function addOmissions(
   cursors: Cursor[],
   { start, node }: Cursor,
-  key: string,
+  keyCode: number,
 ): void {
   node.getChildren().forEach(omitted => {
-    const child = omitted.getChildren().get(key);
+    const child = omitted.getChildren().get(keyCode);
     if (child !== undefined) {
       cursors.push({ start, node: child, penalty: OMITTED_KEY_PENALTY });
     }
@@ -67,13 +67,13 @@ export function canSwapKeys(
   );
 }
 
-/** `key` was typed after the key that it should precede. */
+/** The key with `keyCode` was typed after the key that it should precede. */
 export function addEarlyKey(
   cursors: Cursor[],
   { start, node }: Cursor,
-  key: string,
+  keyCode: number,
 ): void {
-  const child = node.getChildren().get(key);
+  const child = node.getChildren().get(keyCode);
   if (child !== undefined) {
     cursors.push({ start, node: child, penalty: SWAPPED_KEYS_PENALTY });
   }

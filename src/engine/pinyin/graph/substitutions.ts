@@ -16,6 +16,7 @@ const SQUARED_PITCH_PENALTY = 62;
 /** A key next to another one, and where its centre lies from the other's, in key pitches. */
 export interface Neighbor extends TouchOffset {
   key: string;
+  keyCode: number;
 }
 
 const KEY_CENTERS = ROWS.flatMap(({ keys, indent }, y) =>
@@ -27,6 +28,7 @@ const NEIGHBORS = new Map(
     center.key,
     KEY_CENTERS.map(({ key, x, y }) => ({
       key,
+      keyCode: key.charCodeAt(0),
       x: x - center.x,
       y: y - center.y,
     })).filter(

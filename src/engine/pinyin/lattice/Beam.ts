@@ -1,24 +1,26 @@
 import type { Arc } from './latticeTypes';
 
-/** The cheapest arcs into one vertex. */
+/** The cheapest arcs into one vertex. It is reused, because in Hermes it is slow to append to an array. */
 export class Beam {
-  /** Best first. */
+  /** Best first. Only the first `arcCount` are current. */
   readonly arcs: Arc[] = [];
+  arcCount = 0;
   /** An arc must cost less than this to enter. */
-  maxCost: number;
-  private bestCost: number;
-  private arcCount = 0;
-  private entryMargin: number;
+  maxCost = Infinity;
+  private bestCost = Infinity;
+  private entryMargin = 0;
 
-  /** `rivalCost` is that of a known path to the same key, or `Infinity`. */
   constructor(
     readonly capacity: number,
     private readonly margin: number,
-    rivalCost: number,
-  ) {
+  ) {}
+
+  /** `rivalCost` is that of a known path to the same key, or `Infinity`. */
+  resetArcs(rivalCost: number): void {
+    this.arcCount = 0;
     this.bestCost = rivalCost;
-    this.entryMargin = margin;
-    this.maxCost = rivalCost + margin;
+    this.entryMargin = this.margin;
+    this.maxCost = rivalCost + this.margin;
   }
 
   /** Applies to the arcs that follow. */

@@ -1,8 +1,9 @@
 import { findLowerBound } from '../../../lexicon/findLowerBound';
-import { ROOT_NODE } from '../../../lexicon/format';
+import { ROOT_NODE, type Sections } from '../../../lexicon/format';
 import type { Edge } from '../graph/graphTypes';
 import { Beam } from './Beam';
 import {
+  EMPTY_COLUMN,
   UNPRUNED,
   isInitialState,
   type Arc,
@@ -52,36 +53,60 @@ function prunePrefixes(
 /** Extends the matches of earlier columns by the edges into one vertex. */
 export class ColumnBuilder {
   private readonly beam: Beam;
-  private readonly prefixes: Match[] = [];
-  private readonly learnedPrefixes: Match[] = [];
-  private readonly leadingMatches: Match[] = [];
-  private readonly leadingArcs: Arc[] = [];
+  private readonly sections: Sections;
+  private readonly syllableCount: number;
+  private prefixes: Match[] = [];
+  private learnedPrefixes: Match[] = [];
+  private leadingMatches: Match[] = [];
+  private leadingArcs: Arc[] = [];
 
-  /** `isLast` says that no syllable will follow. `rivalCost` is that of a known path to the same key. */
+  /** `isLast` says that no syllable will follow the columns that it builds. */
   constructor(
     private readonly resources: SearchResources,
     private readonly isLast: boolean,
-    rivalCost: number,
   ) {
-    const { profile } = resources;
+    const { lexicon, profile } = resources;
+    this.sections = lexicon.sections;
+    this.syllableCount = lexicon.syllables.length;
     this.beam = isLast
-      ? new Beam(
-          profile.completionArcCount,
-          profile.completionMargin,
-          rivalCost,
-        )
-      : new Beam(profile.arcCount, profile.arcMargin, rivalCost);
+      ? new Beam(profile.completionArcCount, profile.completionMargin)
+      : new Beam(profile.arcCount, profile.arcMargin);
   }
 
-  /** The likelier edges should come first, so that the beam's limit prunes the others. */
-  addEdge(edge: Edge, { prefixes, learnedPrefixes }: Column): void {
+  /**
+   * `columns` is indexed by `Edge.start`. The likelier edges should come first, so that the beam's limit prunes the
+   * others. `rivalCost` is that of a known path to the same key.
+   */
+  buildColumn(
+    edges: readonly Edge[],
+    columns: readonly Column[],
+    rivalCost: number,
+  ): Column {
+    const edgeCount = edges.length;
+    if (edgeCount === 0) {
+      return EMPTY_COLUMN;
+    }
+    this.beam.resetArcs(rivalCost);
+    this.prefixes = [];
+    this.learnedPrefixes = [];
+    this.leadingMatches = [];
+    this.leadingArcs = [];
+    for (let index = 0; index < edgeCount; index++) {
+      const edge = edges[index];
+      this.addEdge(edge, columns[edge.start]);
+    }
+    return this.finishColumn();
+  }
+
+  private addEdge(edge: Edge, { prefixes, learnedPrefixes }: Column): void {
     const { beam } = this;
+    const { penalty } = edge;
     if (!edge.isExact) {
       beam.narrowMargin(this.resources.profile.inexactMargin);
     }
     for (let index = 0, count = prefixes.length; index < count; index++) {
       const prefix = prefixes[index];
-      if (prefix.minCost + edge.penalty < beam.maxCost) {
+      if (prefix.minCost + penalty < beam.maxCost) {
         this.extendPrefix(prefix, edge);
       }
     }
@@ -102,18 +127,15 @@ export class ColumnBuilder {
     }
   }
 
-  finishColumn(): Column {
+  private finishColumn(): Column {
     const { beam, resources, leadingMatches, leadingArcs } = this;
     const { prefixCount } = resources.profile;
+    const maxCost = beam.getRetainedCost();
     const states = mergeArcs(beam, resources);
-    const prefixes = prunePrefixes(
-      this.prefixes,
-      beam.getRetainedCost(),
-      prefixCount,
-    );
+    const prefixes = prunePrefixes(this.prefixes, maxCost, prefixCount);
     const learnedPrefixes = prunePrefixes(
       this.learnedPrefixes,
-      beam.getRetainedCost(),
+      maxCost,
       prefixCount,
     );
     if (states.length > 0 && !this.isLast) {
@@ -134,34 +156,38 @@ export class ColumnBuilder {
   }
 
   private extendPrefix(prefix: Match, edge: Edge): void {
-    const { sections, syllables: inventory } = this.resources.lexicon;
-    const { nodeChildStarts, nodeSymbols } = sections;
+    const { nodeChildStarts, nodeSymbols } = this.sections;
     const childEnd = nodeChildStarts[prefix.node + 1];
     let node = nodeChildStarts[prefix.node];
+    let symbol = nodeSymbols[node];
     const { syllables } = edge;
     // A child's rank is at most its syllable's id, and at least that less the missing syllables: few, near the root.
     const firstChild = node;
-    const missingCount = inventory.length - (childEnd - firstChild);
+    const missingCount = this.syllableCount - (childEnd - firstChild);
     for (
       let index = 0, count = syllables.length;
       index < count && node < childEnd;
       index++
     ) {
       const { start, end } = syllables[index];
-      const lastChild = firstChild + start;
-      node = findLowerBound(
-        nodeSymbols,
-        lastChild - missingCount > node ? lastChild - missingCount : node,
-        lastChild < childEnd ? lastChild : childEnd,
-        start,
-      );
-      if (node < childEnd && nodeSymbols[node] < end) {
+      if (symbol < start) {
+        const lastChild = firstChild + start;
+        node = findLowerBound(
+          nodeSymbols,
+          lastChild - missingCount > node ? lastChild - missingCount : node + 1,
+          lastChild < childEnd ? lastChild : childEnd,
+          start,
+        );
+        symbol = nodeSymbols[node];
+      }
+      if (node < childEnd && symbol < end) {
         const nodeEnd =
           end - start === 1
             ? node + 1
             : findLowerBound(nodeSymbols, node, childEnd, end);
         this.addMatch(prefix, edge, node, nodeEnd);
         node = nodeEnd;
+        symbol = nodeSymbols[node];
       }
     }
   }
@@ -173,12 +199,12 @@ export class ColumnBuilder {
     nodeEnd: number,
   ): void {
     const { beam } = this;
-    const { lexicon, scorer } = this.resources;
-    const { nodeChildStarts, nodeBestCosts } = lexicon.sections;
+    const { nodeChildStarts, nodeBestCosts } = this.sections;
     const { states } = previous;
     const penalty = previous.penalty + edge.penalty;
-    const pathCost = states[0].cost + penalty;
-    const isLeading = isInitialState(states[0]);
+    const bestState = states[0];
+    const pathCost = bestState.cost + penalty;
+    const isLeading = isInitialState(bestState);
     const isSingleNode = nodeEnd - firstNode === 1;
     const minCost =
       pathCost +
@@ -196,7 +222,7 @@ export class ColumnBuilder {
       edge,
     };
     if (minCost < beam.maxCost) {
-      scorer.scoreWords(match, beam);
+      this.resources.scorer.scoreWords(match, beam);
     }
     if (isLeading) {
       this.leadingMatches.push(match);

@@ -1,11 +1,19 @@
 import { SEPARATOR_KEY } from '../../InputEngine';
-import type { Edge, KeyPress } from '../graph/graphTypes';
+import type { KeyPress } from '../graph/graphTypes';
+import {
+  NO_PRESSES,
+  countSharedPresses,
+  getPress,
+  type KeyPresses,
+} from '../graph/keyPresses';
 import type { SpellingTrie } from '../graph/SpellingTrie';
 import { SyllableGraph } from '../graph/SyllableGraph';
+import { buildInitialsColumn } from './buildInitialsColumn';
 import { ColumnBuilder, createRootMatch } from './ColumnBuilder';
 import {
   EMPTY_COLUMN,
   getBestCost,
+  hasLeadingWords,
   type Column,
   type SearchResources,
   type State,
@@ -27,35 +35,30 @@ interface KeyRecord {
   completions: Column;
 }
 
-function isSamePress(left: KeyPress, right: KeyPress): boolean {
-  return (
-    left.key === right.key &&
-    (left.touchOffset === right.touchOffset ||
-      (left.touchOffset?.x === right.touchOffset?.x &&
-        left.touchOffset?.y === right.touchOffset?.y)) &&
-    (left.lock === right.lock ||
-      (left.lock?.spelling === right.lock?.spelling &&
-        left.lock?.start === right.lock?.start))
-  );
-}
-
 /**
  * The best word sequences to each vertex of the syllable graph, built a key at a time and reused while the keys stay
  * the same. Abbreviations and corrections multiply the work, so they are tried only where the exact reading is poor.
  */
 export class Lattice {
   readonly graph: SyllableGraph;
+  /** No column after more keys than this has a word that starts at the first key. */
+  maxLeadingKeyCount = 0;
   /** One for each vertex of `graph`. */
   private columns: Column[] = [];
   private readonly records: KeyRecord[] = [];
+  private readonly syllableBuilder: ColumnBuilder;
+  private readonly completionBuilder: ColumnBuilder;
+  private presses = NO_PRESSES;
   private context: string | null = null;
 
   constructor(
     private readonly resources: SearchResources,
-    trie: SpellingTrie,
+    private readonly trie: SpellingTrie,
     correctsTypos: boolean,
   ) {
     this.graph = new SyllableGraph(trie, resources.profile, correctsTypos);
+    this.syllableBuilder = new ColumnBuilder(resources, false);
+    this.completionBuilder = new ColumnBuilder(resources, true);
   }
 
   /** Drops every column; needed when learned data changes. */
@@ -63,17 +66,23 @@ export class Lattice {
     this.context = null;
   }
 
-  setInput(presses: readonly KeyPress[], context: string): void {
+  setInput(presses: KeyPresses, context: string): void {
     const { records } = this;
     if (context !== this.context) {
       this.context = context;
       this.columns = [this.createInitialColumn(context)];
+      this.presses = NO_PRESSES;
       records.length = 0;
+      this.truncateColumns(0);
     }
-    records.length = this.countReusableKeys(presses);
-    this.truncateColumns(records.length);
-    for (let index = records.length; index < presses.length; index++) {
-      this.appendKey(presses[index]);
+    const reusableCount = this.countReusableKeys(presses);
+    this.presses = presses;
+    if (reusableCount < records.length) {
+      records.length = reusableCount;
+      this.truncateColumns(reusableCount);
+    }
+    for (let index = reusableCount; index < presses.keys.length; index++) {
+      this.appendKey(getPress(presses, index));
     }
   }
 
@@ -99,17 +108,21 @@ export class Lattice {
     return this.records[keyCount - 1].completions;
   }
 
+  /** The words whose initials are `keys`. */
+  buildInitialsColumn(keys: string): Column {
+    return buildInitialsColumn(
+      this.syllableBuilder,
+      this.completionBuilder,
+      this.columns[0],
+      keys,
+      this.trie.getRoot(),
+    );
+  }
+
   /** A key that a removed key had read again is not reusable: the result must not depend on what was typed earlier. */
-  private countReusableKeys(presses: readonly KeyPress[]): number {
+  private countReusableKeys(presses: KeyPresses): number {
     const { records } = this;
-    const maxCount = Math.min(presses.length, records.length);
-    let count = 0;
-    while (
-      count < maxCount &&
-      isSamePress(presses[count], records[count].press)
-    ) {
-      count++;
-    }
+    let count = countSharedPresses(this.presses, presses);
     for (let index = count - 1; index >= 0 && count < records.length; index--) {
       if (records[index].suspectedBy >= count) {
         count = index;
@@ -124,7 +137,7 @@ export class Lattice {
     const record = {
       press,
       suspectedBy: -1,
-      cost: records[index - 1]?.cost ?? 0,
+      cost: index === 0 ? 0 : records[index - 1].cost,
       completions: EMPTY_COLUMN,
     };
     records.push(record);
@@ -171,7 +184,11 @@ export class Lattice {
     const keyCount = this.records.length;
     const bestCost = getBestCost(this.getColumn(keyCount));
     const edges = this.graph.listCompletionEdges(keyCount);
-    record.completions = this.buildColumn(edges, true, bestCost);
+    record.completions = this.completionBuilder.buildColumn(
+      edges,
+      this.columns,
+      bestCost,
+    );
     const state: State | undefined = record.completions.states[0];
     // The first edge, which has the least penalty, is an unfinished syllable and no correction.
     const completionCost =
@@ -180,6 +197,7 @@ export class Lattice {
   }
 
   private truncateColumns(keyCount: number): void {
+    this.maxLeadingKeyCount = Math.min(this.maxLeadingKeyCount, keyCount);
     this.graph.truncateKeys(keyCount);
     this.columns.length = this.graph.vertices.length;
   }
@@ -192,23 +210,16 @@ export class Lattice {
       const rivalCost = isInsideSwap
         ? getBestCost(this.getColumn(keyCount - 1))
         : Infinity;
-      columns.push(this.buildColumn(edges, false, rivalCost));
+      const column = this.syllableBuilder.buildColumn(
+        edges,
+        columns,
+        rivalCost,
+      );
+      columns.push(column);
+      if (hasLeadingWords(column)) {
+        this.maxLeadingKeyCount = keyCount;
+      }
     }
-  }
-
-  private buildColumn(
-    edges: readonly Edge[],
-    isLast: boolean,
-    rivalCost: number,
-  ): Column {
-    if (edges.length === 0) {
-      return EMPTY_COLUMN;
-    }
-    const builder = new ColumnBuilder(this.resources, isLast, rivalCost);
-    for (const edge of edges) {
-      builder.addEdge(edge, this.columns[edge.start]);
-    }
-    return builder.finishColumn();
   }
 
   private createInitialColumn(context: string): Column {

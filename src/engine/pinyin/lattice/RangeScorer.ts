@@ -49,11 +49,15 @@ export class RangeScorer implements WordScorer {
       if (pathCost + minWordCost >= beam.maxCost) {
         return;
       }
-      const bigramPathCost = pathCost + model.getContextBackoffCost(state);
-      const listEnd = bigramStarts[state.wordId + 1];
+      const bigramPathCost =
+        state.contextIndex === NOT_FOUND
+          ? pathCost
+          : pathCost + model.getContextBackoffCost(state);
+      const { wordId } = state;
+      const listEnd = bigramStarts[wordId + 1];
       const start = findLowerBound(
         bigrams,
-        bigramStarts[state.wordId],
+        bigramStarts[wordId],
         listEnd,
         startElement,
       );
@@ -62,7 +66,7 @@ export class RangeScorer implements WordScorer {
           ? this.scoreNgrams(match, state, beam, start, listEnd, endElement)
           : start;
       const unigramPathCost =
-        bigramPathCost + wordBackoffCosts[state.wordId] - BACKOFF_COST_BIAS;
+        bigramPathCost + wordBackoffCosts[wordId] - BACKOFF_COST_BIAS;
       if (unigramPathCost + minUnigramCost < beam.maxCost) {
         this.scoreUnigrams(match, state, beam, unigramPathCost, start, end);
       }
@@ -94,10 +98,11 @@ export class RangeScorer implements WordScorer {
     const { bigrams, trigrams, trigramStarts, wordEntries, entryWordIds } =
       this.model.sections;
     const pathCost = state.cost + match.penalty - WORD_BONUS;
-    const bigramPathCost = pathCost + this.model.getContextBackoffCost(state);
+    let bigramPathCost = pathCost;
     let trigram = 0;
     let trigramEnd = 0;
     if (state.contextIndex !== NOT_FOUND) {
+      bigramPathCost += this.model.getContextBackoffCost(state);
       trigramEnd = trigramStarts[state.contextIndex + 1];
       trigram = findLowerBound(
         trigrams,
@@ -115,9 +120,8 @@ export class RangeScorer implements WordScorer {
       if (element >= endElement) {
         break;
       }
-      const wordId = element >> COST_BIT_COUNT;
       let cost = bigramPathCost + (element & MAX_STORED_COST);
-      if (wordId === trigramWordId) {
+      if (trigram < trigramEnd && element >> COST_BIT_COUNT === trigramWordId) {
         cost = pathCost + (trigrams[trigram++] & MAX_STORED_COST);
         trigramWordId =
           trigram < trigramEnd
@@ -125,7 +129,7 @@ export class RangeScorer implements WordScorer {
             : NOT_FOUND;
       }
       if (cost < beam.maxCost) {
-        const word = wordEntries[wordId];
+        const word = wordEntries[element >> COST_BIT_COUNT];
         beam.addArc({
           cost,
           previous: state,
@@ -150,9 +154,12 @@ export class RangeScorer implements WordScorer {
   ): void {
     const { nodeWordStarts, wordCosts, wordEntries, entryWordIds, bigrams } =
       this.model.sections;
-    for (let node = match.node; node < match.nodeEnd; node++) {
-      const endWordId = nodeWordStarts[node + 1];
-      for (let wordId = nodeWordStarts[node]; wordId < endWordId; wordId++) {
+    const { nodeEnd } = match;
+    let endWordId = nodeWordStarts[match.node];
+    for (let node = match.node; node < nodeEnd; node++) {
+      const firstWordId = endWordId;
+      endWordId = nodeWordStarts[node + 1];
+      for (let wordId = firstWordId; wordId < endWordId; wordId++) {
         const cost = pathCost + wordCosts[wordId];
         if (cost >= beam.maxCost) {
           break;

@@ -2,12 +2,8 @@ import { SEPARATOR_KEY } from '../../InputEngine';
 import type { Edge } from '../graph/graphTypes';
 import type { SpellingNode } from '../graph/SpellingTrie';
 import { FIRST_WORD_ID } from '../modelFormat';
-import { ColumnBuilder } from './ColumnBuilder';
-import {
-  EMPTY_COLUMN,
-  type Column,
-  type SearchResources,
-} from './latticeTypes';
+import type { ColumnBuilder } from './ColumnBuilder';
+import { EMPTY_COLUMN, type Column } from './latticeTypes';
 
 const INITIAL_PENALTY = 1;
 const MIN_INITIAL_COUNT = 2;
@@ -20,7 +16,7 @@ function listInitialEdges(keys: string, root: SpellingNode): Edge[] {
   for (let index = 0; index < keys.length; index++) {
     const syllables = root
       .getChildren()
-      .get(keys[index])
+      .get(keys.charCodeAt(index))
       ?.groups.find(({ kind }) => kind === 'abbreviation')?.syllables;
     if (syllables !== undefined) {
       edges.push({
@@ -39,7 +35,8 @@ function listInitialEdges(keys: string, root: SpellingNode): Edge[] {
 
 /** Returns the column of all words whose initials are `keys`. */
 export function buildInitialsColumn(
-  resources: SearchResources,
+  syllableBuilder: ColumnBuilder,
+  completionBuilder: ColumnBuilder,
   initialColumn: Column,
   keys: string,
   root: SpellingNode,
@@ -52,12 +49,10 @@ export function buildInitialsColumn(
     const isLast = index === edges.length - 1;
     // Without context the words rank by frequency alone, which needs no arcs.
     const needsArcs = isLast && initialColumn.states[0].wordId >= FIRST_WORD_ID;
-    const builder = new ColumnBuilder(
-      resources,
-      isLast,
+    return (isLast ? completionBuilder : syllableBuilder).buildColumn(
+      [edge],
+      [column],
       needsArcs ? Infinity : UNBEATABLE_COST,
     );
-    builder.addEdge(edge, column);
-    return builder.finishColumn();
   }, initialColumn);
 }

@@ -89,6 +89,13 @@ export function getBestCost({ states }: Column): number {
   return states.length > 0 ? states[0].cost : Infinity;
 }
 
+export function hasLeadingWords({
+  leadingMatches,
+  leadingArcs,
+}: Column): boolean {
+  return leadingMatches.length > 0 || leadingArcs.length > 0;
+}
+
 export function isExactMatch({ edge, previous }: Match): boolean {
   return (
     edge === null ||

@@ -32,13 +32,13 @@ function computeAffinityCost(
   return cost;
 }
 
-/** Drops the arcs that the beam's best has left behind, completes the costs of the others, and sorts them again. */
-function rescoreArcs(beam: Beam, model: LanguageModel): Arc[] {
+/** Drops the arcs that the beam's best has left behind, completes the costs of the others, and sorts them again. Returns their count. */
+function rescoreArcs(beam: Beam, model: LanguageModel): number {
   const { arcs } = beam;
   const maxCost = beam.getRetainedCost();
   let count = 0;
   for (
-    const end = arcs.length;
+    const end = beam.arcCount;
     count < end && arcs[count].cost <= maxCost;
     count++
   ) {
@@ -51,8 +51,7 @@ function rescoreArcs(beam: Beam, model: LanguageModel): Arc[] {
     }
     arcs[index] = arc;
   }
-  arcs.length = count;
-  return arcs;
+  return count;
 }
 
 /** Groups the arcs of `beam` by the history that they lead to, best first. */
@@ -60,14 +59,11 @@ export function mergeArcs(
   beam: Beam,
   { model, profile }: SearchResources,
 ): State[] {
-  const arcs = rescoreArcs(beam, model);
+  const { arcs } = beam;
+  const arcCount = rescoreArcs(beam, model);
   const states: State[] = [];
   let stateCount = 0;
-  for (
-    let arcIndex = 0, arcCount = arcs.length;
-    arcIndex < arcCount;
-    arcIndex++
-  ) {
+  for (let arcIndex = 0; arcIndex < arcCount; arcIndex++) {
     const arc = arcs[arcIndex];
     const { wordId, cost } = arc;
     const contextIndex = arc.isBackoff

@@ -3,7 +3,7 @@ import type { Lexicon } from '../../../lexicon/Lexicon';
 import { SEPARATOR_KEY, type DecodeInput } from '../../InputEngine';
 import { createSyllableSet, type SyllableSet } from '../graph/SpellingTrie';
 import {
-  labelSyllables,
+  forEachSyllable,
   separateSyllables,
   skipSeparators,
   type Display,
@@ -17,7 +17,8 @@ const MAX_SPELLING_LENGTH = 'zhuang'.length;
 
 /** Shows digits as the letters of the first candidate, and offers the spellings that the user can lock. */
 export class NineKeyNotation implements Notation {
-  private choiceDigits = '';
+  private choiceKeys = '';
+  private choiceSpelling = '';
   private choices: readonly string[] = [];
   /** These caches are bounded by the syllable inventory. */
   private readonly lettersByKeys = new Map<string, string>();
@@ -34,31 +35,23 @@ export class NineKeyNotation implements Notation {
     { keys, lockedSpellings }: DecodeInput,
     reading: Reading,
   ): Display {
-    const labels = labelSyllables(keys, reading, (syllable, digits) =>
-      this.getLetters(syllable, digits),
-    );
-    const rawText = labels.join('');
+    const rawText = this.spellKeys(keys, reading);
+    const lockCount = lockedSpellings.length;
     const start = skipSeparators(
       keys,
-      reading.syllableEnds[lockedSpellings.length - 1] ?? 0,
+      lockCount === 0 ? 0 : (reading.syllableEnds[lockCount - 1] ?? 0),
     );
     const currentSpelling = rawText.slice(
       start,
-      reading.syllableEnds[lockedSpellings.length],
+      reading.syllableEnds[lockCount],
     );
-    const [digits] = keys
-      .slice(start, start + MAX_SPELLING_LENGTH)
-      .split(SEPARATOR_KEY);
-    const choices = this.getChoices(digits);
     return {
-      keyLabels: separateSyllables(labels, keys, reading),
+      keyLabels: separateSyllables(rawText.split(''), keys, reading),
       rawText,
-      spellingChoices:
-        digits === ''
-          ? []
-          : [currentSpelling].concat(
-              choices.filter(choice => choice !== currentSpelling),
-            ),
+      spellingChoices: this.getChoices(
+        keys.slice(start, start + MAX_SPELLING_LENGTH),
+        currentSpelling,
+      ),
     };
   }
 
@@ -77,6 +70,18 @@ export class NineKeyNotation implements Notation {
       this.lockedSyllables.set(spelling, syllableSet);
     }
     return syllableSet;
+  }
+
+  /** Replaces the digits of each syllable with its letters. */
+  private spellKeys(keys: string, reading: Reading): string {
+    let text = '';
+    forEachSyllable(keys, reading, (syllable, start, end) => {
+      if (text.length < start) {
+        text += keys.slice(text.length, start);
+      }
+      text += this.getLetters(syllable, keys.slice(start, end));
+    });
+    return text + keys.slice(text.length);
   }
 
   private listLetters(syllable: string): string[] {
@@ -100,13 +105,21 @@ export class NineKeyNotation implements Notation {
     return letters;
   }
 
-  /** The spellings of the leading `digits`: the longer first, then the more frequent. */
-  private getChoices(digits: string): readonly string[] {
-    if (digits !== this.choiceDigits) {
-      this.choiceDigits = digits;
-      this.choices = Array.from(digits, (_, index) =>
-        this.listSpellings(digits.slice(0, digits.length - index)),
-      ).flat();
+  /** `currentSpelling`, then the other spellings that `keys` start with: the longer first, then the more frequent. */
+  private getChoices(keys: string, currentSpelling: string): readonly string[] {
+    if (keys !== this.choiceKeys || currentSpelling !== this.choiceSpelling) {
+      this.choiceKeys = keys;
+      this.choiceSpelling = currentSpelling;
+      const digits = keys.split(SEPARATOR_KEY)[0];
+      const choices = digits === '' ? [] : [currentSpelling];
+      for (let length = digits.length; length > 0; length--) {
+        for (const spelling of this.listSpellings(digits.slice(0, length))) {
+          if (spelling !== currentSpelling) {
+            choices.push(spelling);
+          }
+        }
+      }
+      this.choices = choices;
     }
     return this.choices;
   }
