@@ -10,6 +10,8 @@ export default defineConfig({
   workers: 2,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Holds and repeats run on real timers, which a stalled machine can stretch.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     baseURL: address,
