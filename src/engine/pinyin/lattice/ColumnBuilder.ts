@@ -199,16 +199,16 @@ export class ColumnBuilder {
     nodeEnd: number,
   ): void {
     const { beam } = this;
-    const { nodeChildStarts, nodeBestCosts } = this.sections;
     const { states } = previous;
     const penalty = previous.penalty + edge.penalty;
     const bestState = states[0];
-    const pathCost = bestState.cost + penalty;
     const isLeading = isInitialState(bestState);
-    const isSingleNode = nodeEnd - firstNode === 1;
     const minCost =
-      pathCost +
-      estimateMinWordCost(isSingleNode ? nodeBestCosts[firstNode] : 0);
+      bestState.cost +
+      penalty +
+      (nodeEnd - firstNode === 1
+        ? estimateMinWordCost(this.sections.nodeBestCosts[firstNode])
+        : MIN_WORD_COST);
     if (minCost >= beam.maxCost && !isLeading) {
       return;
     }
@@ -227,30 +227,47 @@ export class ColumnBuilder {
     if (isLeading) {
       this.leadingMatches.push(match);
     }
-    if (this.isLast) {
-      return;
+    if (!this.isLast) {
+      this.addPrefixes(match, previous.minCost === UNPRUNED && edge.isExact);
     }
-    const isUnpruned = previous.minCost === UNPRUNED && edge.isExact;
+  }
+
+  /** Keeps the nodes of `match` that another syllable can extend. */
+  private addPrefixes(match: Match, isUnpruned: boolean): void {
+    const { nodeChildStarts, nodeBestCosts } = this.sections;
+    const { maxCost } = this.beam;
+    const { node: firstNode, nodeEnd } = match;
+    if (!isUnpruned) {
+      if (
+        match.minCost >= maxCost ||
+        nodeChildStarts[firstNode] === nodeChildStarts[nodeEnd]
+      ) {
+        return;
+      }
+      if (nodeEnd - firstNode === 1) {
+        this.prefixes.push(match);
+        return;
+      }
+    }
+    const { states, penalty, previous, edge } = match;
+    const pathCost = states[0].cost + penalty;
     for (let node = firstNode; node < nodeEnd; node++) {
-      if (nodeChildStarts[node] < nodeChildStarts[node + 1]) {
-        const prefixCost = isUnpruned
-          ? UNPRUNED
-          : pathCost + estimateMinWordCost(nodeBestCosts[node]);
-        if (prefixCost < beam.maxCost) {
-          this.prefixes.push(
-            isSingleNode && !isUnpruned
-              ? match
-              : {
-                  node,
-                  nodeEnd: node + 1,
-                  states,
-                  penalty,
-                  minCost: prefixCost,
-                  previous,
-                  edge,
-                },
-          );
-        }
+      const minCost = isUnpruned
+        ? UNPRUNED
+        : pathCost + estimateMinWordCost(nodeBestCosts[node]);
+      if (
+        minCost < maxCost &&
+        nodeChildStarts[node] < nodeChildStarts[node + 1]
+      ) {
+        this.prefixes.push({
+          node,
+          nodeEnd: node + 1,
+          states,
+          penalty,
+          minCost,
+          previous,
+          edge,
+        });
       }
     }
   }
