@@ -72,6 +72,8 @@ class WasmDatabase implements Database {
   }
 
   close(): void {
+    // An open statement would keep the connection and its file alive.
+    this.statements.forEach(statement => statement.finalize());
     this.statements.clear();
     this.connection.close();
     this.onClose();
