@@ -41,6 +41,10 @@ function mapColumns(
   if (columns[0] === 'text' && !LETTER.test(row.code) && isNumber(row.code)) {
     return 'missingCode';
   }
+  // In `code<TAB><TAB>7` the text is missing, not the weight.
+  if (columns[1] === 'weight' && row.weight === '' && isNumber(row.text)) {
+    return 'missingText';
+  }
   return LANGUAGE_TAG.test(row.language) ? [row] : 'invalidWeight';
 }
 

@@ -146,3 +146,9 @@ test.each([
     subject: name,
   });
 });
+
+test('refuses a file whose text column is empty instead of typing its weights', async () => {
+  expect(
+    await phone.getFailure('words.txt', 'nh\t\t90\nxx\t\t40'),
+  ).toMatchObject({ code: 'noEntries' });
+});
