@@ -7,7 +7,7 @@ import { useStrings } from '../hooks/useStrings';
 import { commonStrings } from '../localization/commonStrings';
 import { navigationStrings } from '../localization/navigationStrings';
 import type { AppServices } from '../services/Services';
-import { setAsideDatabase } from '../storage/setAsideDatabase';
+import { renameDamagedDatabase } from '../storage/recoverDatabases';
 import type { StorageErrorReason } from '../storage/StorageError';
 
 interface StorageErrorScreenProps {
@@ -34,7 +34,7 @@ export function StorageErrorScreen({
     });
     if (isConfirmed) {
       // After a failed rename the next attempt to open reports the cause.
-      setAsideDatabase(services).then(onRetry, onRetry);
+      renameDamagedDatabase(services).then(onRetry, onRetry);
     }
   };
 

@@ -1,4 +1,4 @@
-import { removeClipboardDatabase } from '../../src/storage/setAsideDatabase';
+import { removeClipboardDatabase } from '../../src/storage/recoverDatabases';
 import type { Repositories } from '../../src/storage/repositories';
 import {
   createStorageFixture,

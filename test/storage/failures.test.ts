@@ -4,7 +4,7 @@ import { getDatabaseFiles } from '../../src/storage/database/databaseFiles';
 import { KeyboardDatabase } from '../../src/storage/database/KeyboardDatabase';
 import type { Migration } from '../../src/storage/database/migrations';
 import { openAppStorage } from '../../src/storage/openAppStorage';
-import { setAsideDatabase } from '../../src/storage/setAsideDatabase';
+import { renameDamagedDatabase } from '../../src/storage/recoverDatabases';
 import {
   createStorageFixture,
   getWordCounts,
@@ -202,7 +202,7 @@ test('setting a damaged database aside keeps its bytes and lets the app start', 
   overwriteFrom(device, SHARED_DATABASE_PATH, PAGE_SIZE);
   const damagedFile = fileSystem.findFile(SHARED_DATABASE_PATH);
 
-  await setAsideDatabase({ ...device.app, fileSystem });
+  await renameDamagedDatabase({ ...device.app, fileSystem });
 
   expect(openAppStorage(device.app).schemes.listSchemes()).toEqual(
     BUILTIN_SCHEMES,

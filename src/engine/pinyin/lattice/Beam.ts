@@ -15,12 +15,12 @@ export class Beam {
     private readonly margin: number,
   ) {}
 
-  /** `rivalCost` is that of a known path to the same key, or `Infinity`. */
-  resetArcs(rivalCost: number): void {
+  /** `referenceCost` is that of a known path to the same key, or `Infinity`. */
+  resetArcs(referenceCost: number): void {
     this.arcCount = 0;
-    this.bestCost = rivalCost;
+    this.bestCost = referenceCost;
     this.entryMargin = this.margin;
-    this.maxCost = rivalCost + this.margin;
+    this.maxCost = referenceCost + this.margin;
   }
 
   /** Applies to the arcs that follow. */

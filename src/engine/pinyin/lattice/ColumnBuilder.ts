@@ -40,14 +40,16 @@ function prunePrefixes(
   if (prefixes.length <= maxCount) {
     return prefixes;
   }
-  const rivals = prefixes.filter(
+  const prunable = prefixes.filter(
     ({ minCost }) => minCost !== UNPRUNED && minCost < maxCost,
   );
-  if (rivals.length > maxCount) {
-    rivals.sort((left, right) => left.minCost - right.minCost).length =
+  if (prunable.length > maxCount) {
+    prunable.sort((left, right) => left.minCost - right.minCost).length =
       maxCount;
   }
-  return rivals.concat(prefixes.filter(({ minCost }) => minCost === UNPRUNED));
+  return prunable.concat(
+    prefixes.filter(({ minCost }) => minCost === UNPRUNED),
+  );
 }
 
 /** Extends the matches of earlier columns by the edges into one vertex. */
@@ -75,18 +77,18 @@ export class ColumnBuilder {
 
   /**
    * `columns` is indexed by `Edge.start`. The likelier edges should come first, so that the beam's limit prunes the
-   * others. `rivalCost` is that of a known path to the same key.
+   * others. `referenceCost` is that of a known path to the same key.
    */
   buildColumn(
     edges: readonly Edge[],
     columns: readonly Column[],
-    rivalCost: number,
+    referenceCost: number,
   ): Column {
     const edgeCount = edges.length;
     if (edgeCount === 0) {
       return EMPTY_COLUMN;
     }
-    this.beam.resetArcs(rivalCost);
+    this.beam.resetArcs(referenceCost);
     this.prefixes = [];
     this.learnedPrefixes = [];
     this.leadingMatches = [];

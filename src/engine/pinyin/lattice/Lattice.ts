@@ -207,13 +207,13 @@ export class Lattice {
     graph.appendKey(press, suspectedBy >= 0);
     for (let index = columns.length; index < graph.vertices.length; index++) {
       const { edges, isInsideSwap, keyCount } = graph.vertices[index];
-      const rivalCost = isInsideSwap
+      const referenceCost = isInsideSwap
         ? getBestCost(this.getColumn(keyCount - 1))
         : Infinity;
       const column = this.syllableBuilder.buildColumn(
         edges,
         columns,
-        rivalCost,
+        referenceCost,
       );
       columns.push(column);
       if (hasLeadingWords(column)) {

@@ -8,8 +8,8 @@ import { EMPTY_COLUMN, type Column } from './latticeTypes';
 const INITIAL_PENALTY = 1;
 const MIN_INITIAL_COUNT = 2;
 const MAX_KEY_COUNT = 10;
-/** No arc beats a rival of this cost, so only the matches of a single word go on. */
-const UNBEATABLE_COST = -Number.MAX_VALUE;
+/** No arc costs less than this reference, so only the matches of a single word go on. */
+const MIN_REFERENCE_COST = -Number.MAX_VALUE;
 
 function listInitialEdges(keys: string, root: SpellingNode): Edge[] {
   const edges: Edge[] = [];
@@ -52,7 +52,7 @@ export function buildInitialsColumn(
     return (isLast ? completionBuilder : syllableBuilder).buildColumn(
       [edge],
       [column],
-      needsArcs ? Infinity : UNBEATABLE_COST,
+      needsArcs ? Infinity : MIN_REFERENCE_COST,
     );
   }, initialColumn);
 }

@@ -20,7 +20,7 @@ import { componentStrings } from '../../../localization/componentStrings';
 import { MAX_CLIP_COUNT } from '../../../storage/limits';
 import type { ClipEntry } from '../../../storage/models';
 import type { AppStorage } from '../../../storage/repositories';
-import { removeClipboardDatabase } from '../../../storage/setAsideDatabase';
+import { removeClipboardDatabase } from '../../../storage/recoverDatabases';
 import { toStorageError } from '../../../storage/StorageError';
 import { DeletableList } from './DeletableList';
 import { formatClipTime } from './formatClipTime';

@@ -10,7 +10,7 @@ type FileServices = Pick<
 const FILE_SUFFIXES = ['-journal', ''];
 
 /** Renames a damaged shared database, so that the next `openAppStorage` creates an empty one. */
-export async function setAsideDatabase({
+export async function renameDamagedDatabase({
   directories,
   fileSystem,
   scheduler,
