@@ -1,4 +1,5 @@
-import { Store, type Unsubscribe } from '../../src/services/Store';
+import { Emitter, type Unsubscribe } from '../../src/services/Emitter';
+import { Store } from '../../src/services/Store';
 import type {
   Capitalization,
   FieldKind,
@@ -67,7 +68,7 @@ export class DomTextProxy implements TextProxy {
   readonly focus = new Store<{ field: FieldElement | null }>({ field: null });
   private traits = PLAIN_FIELD_TRAITS;
   private knownContext = '';
-  private readonly listeners = new Set<(event: TextProxyEvent) => void>();
+  private readonly emitter = new Emitter<TextProxyEvent>();
 
   /** Adopts the focused element and reports edits that this proxy did not make. */
   synchronize(): void {
@@ -137,10 +138,7 @@ export class DomTextProxy implements TextProxy {
   }
 
   subscribe(listener: (event: TextProxyEvent) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.emitter.subscribe(listener);
   }
 
   private get field(): FieldElement | null {
@@ -159,6 +157,6 @@ export class DomTextProxy implements TextProxy {
 
   private emitEvent(event: TextProxyEvent): void {
     this.knownContext = JSON.stringify(this.getContext());
-    this.listeners.forEach(listener => listener(event));
+    this.emitter.emit(event);
   }
 }

@@ -1,5 +1,5 @@
+import { Emitter, type Unsubscribe } from '../../src/services/Emitter';
 import type { FileSystem } from '../../src/services/FileSystem';
-import type { Unsubscribe } from '../../src/services/Store';
 import { MemoryFile } from './MemoryFile';
 
 /** Structured-cloneable, so that IndexedDB can store it. */
@@ -25,7 +25,7 @@ function isInTree(path: string, rootPath: string): boolean {
 export class MemoryFileSystem implements FileSystem {
   private readonly files = new Map<string, MemoryFile>();
   private readonly directories = new Set(['/']);
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = new Emitter();
   private freeByteCount = Infinity;
   private remainingWriteCount = Infinity;
 
@@ -150,10 +150,7 @@ export class MemoryFileSystem implements FileSystem {
 
   /** Calls `listener` after every write, also in the middle of a database transaction. */
   subscribe(listener: () => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.emitter.subscribe(listener);
   }
 
   takeSnapshot(
@@ -199,7 +196,7 @@ export class MemoryFileSystem implements FileSystem {
     this.remainingWriteCount -= 1;
     this.freeByteCount -= growthByteCount;
     write();
-    this.listeners.forEach(listener => listener());
+    this.emitter.emit();
   }
 
   private getFile(path: string): MemoryFile {

@@ -1,5 +1,6 @@
+import { Emitter, type Unsubscribe } from '../../src/services/Emitter';
 import type { HostState, KeyboardHost } from '../../src/services/KeyboardHost';
-import { Store, type Unsubscribe } from '../../src/services/Store';
+import { Store } from '../../src/services/Store';
 
 const DEFAULT_HOST_STATE: HostState = {
   colorScheme: 'light',
@@ -26,7 +27,7 @@ export class MemoryKeyboardHost
     isReady: false,
     switchCount: 0,
   });
-  private readonly memoryWarnings = new Store({ count: 0 });
+  private readonly memoryWarnings = new Emitter();
 
   constructor(state: Partial<HostState> = {}) {
     super({ ...DEFAULT_HOST_STATE, ...state });
@@ -59,8 +60,6 @@ export class MemoryKeyboardHost
   }
 
   emitMemoryWarning(): void {
-    this.memoryWarnings.setState({
-      count: this.memoryWarnings.getState().count + 1,
-    });
+    this.memoryWarnings.emit();
   }
 }

@@ -1,5 +1,6 @@
 import type { Environment } from './Environment';
-import type { ReadableStore, Unsubscribe } from './Store';
+import type { Unsubscribe } from './Emitter';
+import type { ReadableStore } from './Store';
 
 export interface HostState extends Environment {
   isVisible: boolean;

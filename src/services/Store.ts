@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+import { Emitter, type Unsubscribe } from './Emitter';
 
 /** An observable immutable value. Views read one through `useStore`. */
 export interface ReadableStore<State> {
@@ -8,7 +8,7 @@ export interface ReadableStore<State> {
 
 export class Store<State extends object> implements ReadableStore<State> {
   private state: State;
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = new Emitter();
 
   constructor(initialState: State) {
     this.state = initialState;
@@ -25,13 +25,10 @@ export class Store<State extends object> implements ReadableStore<State> {
       return;
     }
     this.state = { ...this.state, ...patch };
-    this.listeners.forEach(listener => listener());
+    this.emitter.emit();
   }
 
   subscribe(listener: () => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.emitter.subscribe(listener);
   }
 }

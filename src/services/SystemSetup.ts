@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Store';
+import type { Unsubscribe } from './Emitter';
 
 export type SetupState = 'on' | 'off' | 'unconfirmed';
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Store';
+import type { Unsubscribe } from './Emitter';
 
 export type FieldKind = 'text' | 'email' | 'url' | 'number' | 'phone';
 

@@ -1,4 +1,5 @@
-import { Store, type Unsubscribe } from '../services/Store';
+import { Emitter, type Unsubscribe } from '../services/Emitter';
+import { Store } from '../services/Store';
 import type {
   FieldTraits,
   TextContext,
@@ -26,7 +27,7 @@ export class MemoryTextProxy implements TextProxy {
     after: '',
   });
   private traits: FieldTraits;
-  private readonly listeners = new Set<(event: TextProxyEvent) => void>();
+  private readonly emitter = new Emitter<TextProxyEvent>();
 
   constructor(traits: Partial<FieldTraits> = {}) {
     this.traits = { ...PLAIN_FIELD_TRAITS, ...traits };
@@ -75,10 +76,7 @@ export class MemoryTextProxy implements TextProxy {
   }
 
   subscribe(listener: (event: TextProxyEvent) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.emitter.subscribe(listener);
   }
 
   getText(): string {
@@ -93,14 +91,14 @@ export class MemoryTextProxy implements TextProxy {
     selectionEnd = selectionStart,
   ): void {
     this.selectRange(text, selectionStart, selectionEnd);
-    this.listeners.forEach(listener => listener('textChange'));
+    this.emitter.emit('textChange');
   }
 
   /** Replaces this field by another one. */
   focusField(traits: Partial<FieldTraits> = {}, text = ''): void {
     this.traits = { ...PLAIN_FIELD_TRAITS, ...traits };
     this.selectRange(text, text.length, text.length);
-    this.listeners.forEach(listener => listener('fieldChange'));
+    this.emitter.emit('fieldChange');
   }
 
   private selectRange(

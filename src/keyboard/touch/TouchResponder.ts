@@ -1,5 +1,5 @@
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import type { Unsubscribe } from '../../services/Store';
+import type { Unsubscribe } from '../../services/Emitter';
 import type { Point } from '../layout/keyGeometry';
 import type { TouchTracker } from './TouchTracker';
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../services/Store';
+import { Emitter, type Unsubscribe } from '../../services/Emitter';
 import type {
   FieldTraits,
   TextContext,
@@ -23,7 +23,7 @@ function hasSameTraits(first: FieldTraits, second: FieldTraits): boolean {
  */
 export class HostTextProxy implements TextProxy {
   private readonly localField = new MemoryTextProxy();
-  private readonly listeners = new Set<(event: TextProxyEvent) => void>();
+  private readonly emitter = new Emitter<TextProxyEvent>();
   private fieldId = NO_FIELD_ID;
   private lastEditId = 0;
   private hostContext = EMPTY_CONTEXT;
@@ -66,10 +66,7 @@ export class HostTextProxy implements TextProxy {
   }
 
   subscribe(listener: (event: TextProxyEvent) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.emitter.subscribe(listener);
   }
 
   private applySnapshot(snapshot: FieldSnapshot): void {
@@ -111,6 +108,6 @@ export class HostTextProxy implements TextProxy {
   }
 
   private emitEvent(event: TextProxyEvent): void {
-    this.listeners.forEach(listener => listener(event));
+    this.emitter.emit(event);
   }
 }

@@ -1,5 +1,6 @@
 import type { Scheduler } from '../../services/Scheduler';
-import { Store, type Unsubscribe } from '../../services/Store';
+import type { Unsubscribe } from '../../services/Emitter';
+import { Store } from '../../services/Store';
 import {
   DEFAULT_SETTINGS,
   type Settings,
